@@ -41,7 +41,10 @@ module.exports = defineConfig([
     files: ['domain/**'],
     ignores: tests,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ regex: '^(?!\\.|zod|dayjs)', message: 'domain does no I/O.' }] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\.|zod|dayjs)', message: 'domain does no I/O.' }] },
+      ],
     },
   },
   { files: ['server/**', 'test/**', 'dev/server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

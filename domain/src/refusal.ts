@@ -1,0 +1,8 @@
+export type FieldErrors = Record<string, string>;
+
+/** Why something can't be done, in words for the user. It is also the body of every API error. */
+export interface Refusal {
+  code: string;
+  message: string;
+  fields?: FieldErrors;
+}
