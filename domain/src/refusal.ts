@@ -6,3 +6,11 @@ export interface Refusal {
   message: string;
   fields?: FieldErrors;
 }
+
+export function refuse(code: string, message: string): Refusal {
+  return { code, message };
+}
+
+export function refuseField(field: string, message: string): Refusal {
+  return { code: 'invalid', message, fields: { [field]: message } };
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { idField, optionalText, requiredText } from './fields';
+import { MAX_LENGTH } from './limits';
+
+export interface Dedication {
+  id: string;
+  eventId: string;
+  songId: string | null;
+  fromName: string;
+  toName: string;
+  message: string;
+}
+
+export const dedicationSchema = z.object({
+  songId: idField.nullish(),
+  fromName: requiredText('From', MAX_LENGTH.name),
+  toName: requiredText('To', MAX_LENGTH.name),
+  message: optionalText('Message', MAX_LENGTH.dedication).optional(),
+});
+
+export const newDedicationSchema = dedicationSchema.extend({ id: idField.optional() });
+export type NewDedication = z.infer<typeof newDedicationSchema>;
+
+export const dedicationEditSchema = dedicationSchema.partial();
+export type DedicationEdit = z.infer<typeof dedicationEditSchema>;

@@ -1,0 +1,52 @@
+import type { Payment, Refund } from './payments';
+import { isCalledOff, type EventStatus } from './status';
+
+/** What follows from an event's status, price and payments. */
+export interface Ledger {
+  /** Confirmed payments, net of completed refunds. */
+  paidCents: number;
+  pendingCents: number;
+  balanceCents: number;
+  refundDueCents: number;
+  /** What the provider keeps of a cancelled event's money. */
+  keptCents: number;
+  /** Whether it takes one of its date's places. A live deposit checkout also does. */
+  holdsDate: boolean;
+}
+
+export function sumCents(entries: { amountCents: number }[]): number {
+  return entries.reduce((sum, entry) => sum + entry.amountCents, 0);
+}
+
+export function refundCents(payment: Pick<Payment, 'refunds'>, state: Refund['state']): number {
+  return sumCents(payment.refunds.filter((refund) => refund.state === state));
+}
+
+export function ledgerOf(
+  event: { status: EventStatus; priceCents: number; keptCents: number },
+  payments: Payment[],
+): Ledger {
+  const confirmed = payments.filter((payment) => payment.state === 'confirmed');
+  const pending = payments.filter((payment) => payment.state === 'pending');
+  const paidCents = confirmed.reduce(
+    (sum, payment) => sum + payment.amountCents - refundCents(payment, 'completed'),
+    0,
+  );
+  const keptCents = Math.min(event.keptCents, paidCents);
+  const owedCents = isCalledOff(event.status) ? keptCents : event.priceCents;
+  const hasDeposit = [...confirmed, ...pending].some((payment) => payment.kind === 'deposit');
+  return {
+    paidCents,
+    pendingCents: sumCents(pending),
+    balanceCents: Math.max(0, owedCents - paidCents),
+    refundDueCents: Math.max(0, paidCents - owedCents),
+    keptCents,
+    holdsDate:
+      event.status === 'confirmed' || event.status === 'completed' || (event.status === 'requested' && hasDeposit),
+  };
+}
+
+/** What is left of the deposit to ask for. A deposit that is pending is not asked for again. */
+export function depositDueCents(event: Ledger & { depositCents: number }): number {
+  return Math.min(event.balanceCents, Math.max(0, event.depositCents - event.paidCents - event.pendingCents));
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { idField, optionalText, requiredText, timeField, wholeNumber } from './fields';
+import { MAX_LENGTH } from './limits';
+import { orderField } from './music';
+import { crossesMidnight, MINUTES_PER_DAY, toMinutes, type Hours } from './time';
+
+export interface TimelineItem {
+  id: string;
+  eventId: string;
+  title: string;
+  time: string;
+  durationMin: number;
+  notes: string;
+  songId: string | null;
+  /** Breaks ties between equal times. A new moment goes last. */
+  order: number;
+}
+
+export const momentSchema = z.object({
+  title: requiredText('Title', MAX_LENGTH.momentTitle),
+  time: timeField,
+  durationMin: wholeNumber('Minutes', 0, MINUTES_PER_DAY),
+  notes: optionalText('Notes', MAX_LENGTH.momentNotes).optional(),
+  songId: idField.nullish(),
+  order: orderField.optional(),
+});
+
+export const newMomentSchema = momentSchema.extend({ id: idField.optional() });
+export type NewMoment = z.infer<typeof newMomentSchema>;
+
+export const momentEditSchema = momentSchema.partial();
+export type MomentEdit = z.infer<typeof momentEditSchema>;
+
+export function isNextDay(time: string, event: Hours): boolean {
+  return (crossesMidnight(event) && time <= event.endTime) || (time < '05:00' && event.startTime >= '12:00');
+}
+
+/** Minutes since the midnight that starts the event's date. */
+export function minutesIntoEventDay(time: string, event: Hours): number {
+  return toMinutes(time) + (isNextDay(time, event) ? MINUTES_PER_DAY : 0);
+}
+
+export function sortTimeline<Item extends Pick<TimelineItem, 'time' | 'order'>>(
+  items: readonly Item[],
+  event: Hours,
+): Item[] {
+  return [...items].sort(
+    (a, b) => minutesIntoEventDay(a.time, event) - minutesIntoEventDay(b.time, event) || a.order - b.order,
+  );
+}
