@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Stack } from '@/components/ui';
+
+export default function RootLayout(): ReactNode {
+  return <Stack />;
+}

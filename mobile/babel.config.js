@@ -1,0 +1,10 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    // zustand reads import.meta, which a Metro bundle lacks.
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
+      'nativewind/babel',
+    ],
+  };
+};

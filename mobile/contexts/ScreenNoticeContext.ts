@@ -1,0 +1,4 @@
+import { createContext, type ReactNode } from 'react';
+
+/** What every screen draws under its top bar, such as the Offline bar. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
