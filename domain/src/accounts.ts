@@ -4,6 +4,8 @@ import { MAX_LENGTH } from './limits';
 
 export type Role = 'client' | 'provider';
 
+export const otherSide = (role: Role): Role => (role === 'client' ? 'provider' : 'client');
+
 export interface User {
   id: string;
   role: Role;

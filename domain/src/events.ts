@@ -17,8 +17,8 @@ import type { Ledger } from './ledger';
 import { MAX_COUNT, MAX_LENGTH } from './limits';
 import type { Song } from './music';
 import type { Checkout, Payment, PaymentMethod } from './payments';
-import { refuseField, type Refusal } from './refusal';
-import type { EventStatus } from './status';
+import { refuse, refuseField, type Refusal } from './refusal';
+import { isOpen, type EventStatus } from './status';
 import type { Hours } from './time';
 import type { TimelineItem } from './timeline';
 
@@ -152,6 +152,14 @@ export function checkDate(date: string, today: string): Refusal | null {
 
 export function checkHours({ startTime, endTime }: Hours): Refusal | null {
   return startTime === endTime ? refuseField('endTime', 'The end time must differ from the start time') : null;
+}
+
+/** A client chooses while the event is a draft. A provider can also correct the terms of a booking. */
+export function checkPackageChoice({ status }: { status: EventStatus }, role: Role): Refusal | null {
+  if (!isOpen(status)) return refuse('package_fixed', `The package of a ${status} booking can't be changed`);
+  if (role === 'client' && status !== 'draft')
+    return refuse('package_fixed', 'This event is booked. Message your DJ to change its package');
+  return null;
 }
 
 type PackageTerms = Pick<

@@ -11,7 +11,8 @@ export interface Queries {
 }
 
 export interface Transaction extends Queries {
-  afterCommit(effect: () => void): void;
+  /** Effects run in order, and the transaction's caller waits for them. */
+  afterCommit(effect: () => unknown): void;
 }
 
 export interface Database extends Queries {
@@ -68,7 +69,7 @@ export function openDatabase(options: { url: string; timeZone: string; log: Pick
 
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
-    const effects: (() => void)[] = [];
+    const effects: (() => unknown)[] = [];
     const tx: Transaction = { ...queriesOn(client), afterCommit: (effect) => void effects.push(effect) };
     let result: Result;
     try {
@@ -83,7 +84,7 @@ export function openDatabase(options: { url: string; timeZone: string; log: Pick
       );
       throw error;
     }
-    for (const effect of effects) effect();
+    for (const effect of effects) await effect();
     return result;
   }
 

@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createServer, type ServerOptions } from '@dancecard/server/createServer';
+import type { Services } from '@dancecard/server/platform/services';
+import cors from 'cors';
+import type { Inbox } from './inbox';
+
+export interface StandInOptions extends Omit<ServerOptions, 'mailer' | 'publicUrl'> {
+  inbox: Inbox;
+  /** The address that it listens on and that its links name. */
+  host?: string;
+  port?: number;
+}
+
+export interface StandInServer {
+  url: string;
+  services: Services;
+  stop(): Promise<void>;
+}
+
+export const RAISED_LIMITS = { codesPerAddress: 1e6, codesPerIp: 1e6, messages: 1e6, checkouts: 1e6 };
+
+// The app's web build is served from another port. Pages from anywhere else get no access.
+const allowLocalPages = cors({
+  origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+  maxAge: 7200,
+  exposedHeaders: 'content-disposition',
+});
+
+/** The real server, with stand-ins for its outside services. */
+export async function startStandInServer({
+  inbox,
+  host = '127.0.0.1',
+  port = 0,
+  ...options
+}: StandInOptions): Promise<StandInServer> {
+  const http = createHttpServer();
+  await once(http.listen(port, host), 'listening');
+  const url = `http://${host}:${(http.address() as AddressInfo).port}`;
+  const server = await createServer({
+    mailer: inbox.mailer,
+    publicUrl: url,
+    ...options,
+    middleware: [allowLocalPages, ...(options.middleware ?? [])],
+  });
+  server.serve(http);
+  return { url, services: server.services, stop: server.stop };
+}

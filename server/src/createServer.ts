@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
+import type { RequestHandler } from 'express';
+import { createTokens } from './accounts/tokens';
+import { businessDate } from './platform/businessDate';
+import { openDatabase } from './platform/database';
+import { createHttpApp } from './platform/http';
+import { createJobs } from './platform/jobs';
+import { createLive } from './platform/live';
+import { migrate } from './platform/migrate';
+import { createRateLimits, type LimitCounts } from './platform/rateLimits';
+import type { Outside, Services } from './platform/services';
+import { serveSockets } from './platform/sockets';
+import { routes, socketHandlers, workers } from './topics';
+
+export interface ServerOptions extends Outside {
+  databaseUrl: string;
+  tokenSecret: string;
+  trustProxy?: number;
+  limits?: LimitCounts;
+  /** Runs before the routes. */
+  middleware?: RequestHandler[];
+}
+
+export interface Server {
+  services: Services;
+  /** Answers the requests and sockets of an HTTP server, and closes it on `stop`. */
+  serve(http: HttpServer): void;
+  listen(port: number, host: string): Promise<void>;
+  /** Lets requests and jobs finish, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+const GRACE_MS = 15_000;
+// Longer than the idle time-out of common proxies, which otherwise reuse a connection just as it closes.
+const KEEP_ALIVE_MS = 65_000;
+
+async function drain(http: HttpServer): Promise<void> {
+  const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
+  await new Promise((resolve) => http.close(resolve));
+  clearInterval(closeIdle);
+  clearTimeout(deadline);
+}
+
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { databaseUrl, tokenSecret, trustProxy = 0, limits, middleware = [], ...outside } = options;
+  const { clock, log, timeZone } = outside;
+  await migrate(databaseUrl);
+  const db = openDatabase({ url: databaseUrl, timeZone, log });
+  const services: Services = {
+    ...outside,
+    db,
+    jobs: createJobs(databaseUrl, db, log),
+    live: createLive(databaseUrl, log),
+    rateLimits: createRateLimits(db.pool, limits),
+    tokens: createTokens(tokenSecret, db, clock),
+    today: businessDate(timeZone, clock),
+  };
+  await services.jobs.work(services, workers);
+  const stopSockets = serveSockets(services, socketHandlers);
+  let served: HttpServer | undefined;
+
+  function serve(http: HttpServer): void {
+    served = http.on('request', createHttpApp(services, routes, { trustProxy, middleware }));
+    http.keepAliveTimeout = KEEP_ALIVE_MS;
+    services.live.io.attach(http);
+  }
+
+  return {
+    services,
+    serve,
+    async listen(port, host) {
+      const http = createHttpServer();
+      serve(http);
+      await once(http.listen(port, host), 'listening');
+    },
+    async stop() {
+      stopSockets();
+      if (served) {
+        const drained = drain(served);
+        services.live.io.engine.close();
+        await drained;
+      }
+      await services.jobs.stop();
+      await services.live.close();
+      await db.pool.end();
+    },
+  };
+}

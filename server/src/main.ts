@@ -1,0 +1,25 @@
+import { createServer } from './createServer';
+import { createSmtpMailer } from './notifications/mailer';
+import { onShutdown, runCommand } from './platform/command';
+import { createLog } from './platform/logging';
+import { readSettings, serverSettings } from './platform/settings';
+
+await runCommand(async () => {
+  const settings = readSettings(serverSettings);
+  const log = createLog(settings.LOG_LEVEL);
+  const server = await createServer({
+    databaseUrl: settings.DATABASE_URL,
+    tokenSecret: settings.TOKEN_SECRET,
+    publicUrl: settings.PUBLIC_URL,
+    timeZone: settings.BUSINESS_TIME_ZONE,
+    trustProxy: settings.TRUST_PROXY,
+    mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    clock: () => new Date(),
+    log,
+  });
+  await server.listen(settings.PORT, settings.HOST).catch((error: Error) => {
+    throw new Error(`HOST and PORT can't be used: ${error.message}`);
+  });
+  onShutdown(server.stop);
+  log.info({ host: settings.HOST, port: settings.PORT }, 'listening');
+});

@@ -1,0 +1,17 @@
+import { accountRoutes } from './accounts/routes';
+import { sweepWorker } from './accounts/sweep';
+import { bookingRoutes } from './bookings/routes';
+import { businessRoutes } from './business/routes';
+import { mailWorker } from './notifications/mailJob';
+import type { Worker } from './platform/jobs';
+import type { LiveSocket } from './platform/live';
+import { route, type Route } from './platform/route';
+import type { Services } from './platform/services';
+
+const healthRoute = route('GET /health', 'public', ({ services }) => services.db.one('select true as ok', []));
+
+export const routes: Route[] = [healthRoute, ...bookingRoutes, ...accountRoutes, ...businessRoutes];
+
+export const workers: Worker<Services>[] = [mailWorker, sweepWorker];
+
+export const socketHandlers: ((services: Services, socket: LiveSocket) => void)[] = [];
