@@ -1,0 +1,70 @@
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse } from 'csv-parse';
+import { invalid } from '../platform/errors';
+import { fromLength, fromMilliseconds, fromPlayCount, fromPopularity } from './numbers';
+import { nativePath } from './paths';
+import type { Row } from './tableDialects';
+import type { Layout } from './tableLayout';
+import { linesOf, MAX_ENTRY_LENGTH, type TextFile } from './text';
+import type { Entry, TrackList } from './trackList';
+
+/** Exports, ours included, put an apostrophe before text that a spreadsheet would run as a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
+
+/** An empty cell, or the rule under a Markdown table's header. */
+const BLANK = /^(?::?-{3,}:?)?\s*$/;
+
+function toEntry(row: Row): Entry {
+  return {
+    title: row('title'),
+    // Exportify joins artists with commas and escapes those within a name.
+    artist: row('artist').replaceAll('\\,', ','),
+    version: row('version'),
+    durationMs: fromMilliseconds(row('milliseconds')) ?? fromLength(row('length')),
+    path: nativePath(row('path')),
+    popularity: fromPopularity(row('popularity')) ?? fromPlayCount(row('plays')),
+  };
+}
+
+async function* bodyOf(file: TextFile, { headerLines, dialect }: Layout): AsyncGenerator<string> {
+  let above = headerLines;
+  for await (const lines of linesOf(file)) {
+    const body = lines.slice(above);
+    above = Math.max(0, above - lines.length);
+    if (body.length > 0) yield `${(dialect.repair ? body.map(dialect.repair) : body).join('\n')}\n`;
+  }
+}
+
+export async function readTable(file: TextFile, layout: Layout, list: TrackList): Promise<string> {
+  const { dialect, delimiter, columns, headerLines } = layout;
+  const parser = parse({
+    delimiter,
+    record_delimiter: '\n',
+    quote: layout.isQuoted,
+    ltrim: delimiter !== '\t',
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    max_record_size: MAX_ENTRY_LENGTH,
+  });
+  let rows = 0;
+  try {
+    await pipeline(bodyOf(file, layout), parser, async (records: AsyncIterable<string[]>) => {
+      for await (const cells of records) {
+        if (cells.every((cell) => BLANK.test(cell))) continue;
+        const row: Row = (column) => (cells[columns[column] ?? cells.length] ?? '').trim().replace(FORMULA_GUARD, '');
+        const entry = toEntry(row);
+        entry.skip = dialect.skip?.(row, rows) || undefined;
+        if (headerLines === 0 && entry.artist) entry.otherReadings = [{ title: entry.artist, artist: row('title') }];
+        list.add(entry);
+        rows++;
+      }
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw invalid(
+      `This file is cut short, or a quotation mark near row ${headerLines + parser.info.records + 1} is never closed`,
+    );
+  }
+  return dialect.source;
+}
