@@ -48,5 +48,7 @@ export function ledgerOf(
 
 /** What is left of the deposit to ask for. A deposit that is pending is not asked for again. */
 export function depositDueCents(event: Ledger & { depositCents: number }): number {
-  return Math.min(event.balanceCents, Math.max(0, event.depositCents - event.paidCents - event.pendingCents));
+  // Without a deposit the date is not held, whatever else has been paid.
+  const coveredCents = event.holdsDate ? event.paidCents + event.pendingCents : 0;
+  return Math.min(event.balanceCents, Math.max(0, event.depositCents - coveredCents));
 }

@@ -1,5 +1,13 @@
-export const PAYMENT_METHODS = ['card', 'square', 'venmo', 'zelle', 'cash'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+import { z } from 'zod';
+import { cents, idField, optionalText } from './fields';
+import { MAX_LENGTH } from './limits';
+
+const CHECKOUT_METHODS = ['card', 'square'] as const;
+export const OFF_APP_METHODS = ['venmo', 'zelle', 'cash'] as const;
+export const PAYMENT_METHODS = [...CHECKOUT_METHODS, ...OFF_APP_METHODS] as const;
+export type CheckoutMethod = (typeof CHECKOUT_METHODS)[number];
+export type OffAppMethod = (typeof OFF_APP_METHODS)[number];
+export type PaymentMethod = CheckoutMethod | OffAppMethod;
 export type PaymentKind = 'deposit' | 'balance';
 export type PaymentState = 'pending' | 'confirmed' | 'rejected' | 'refunded';
 
@@ -37,10 +45,48 @@ export interface Payment {
 export interface Checkout {
   id: string;
   eventId: string;
-  method: 'card' | 'square';
+  method: CheckoutMethod;
   kind: PaymentKind;
   amountCents: number;
   state: 'open' | 'closing';
   url: string | null;
   expiresAt: string;
 }
+
+export function isCheckoutMethod(method: PaymentMethod): method is CheckoutMethod {
+  return method === 'card' || method === 'square';
+}
+
+const amountDueSchema = z.object({
+  id: idField.optional(),
+  eventId: idField,
+  kind: z.enum(['deposit', 'balance'], 'Kind must be deposit or balance'),
+  amountCents: cents('Amount'),
+});
+
+export const newCheckoutSchema = amountDueSchema.extend({
+  method: z.enum(CHECKOUT_METHODS, 'A checkout is paid by card or Square').default('card'),
+});
+export type NewCheckout = z.infer<typeof newCheckoutSchema>;
+
+export const newPaymentSchema = amountDueSchema.extend({
+  method: z.enum(OFF_APP_METHODS, 'Choose Venmo, Zelle or cash. Card and Square are paid through checkout'),
+  externalRef: optionalText('Reference', MAX_LENGTH.name).nullish(),
+  /** These two are read only from a provider. */
+  state: z.enum(['pending', 'confirmed'], 'State must be pending or confirmed').optional(),
+  overbook: z.boolean().optional(),
+});
+export type NewPayment = z.infer<typeof newPaymentSchema>;
+
+export const paymentMoveSchema = z.object({
+  state: z.enum(['confirmed', 'rejected'], 'State must be confirmed or rejected'),
+  overbook: z.boolean().optional(),
+});
+export type PaymentMove = z.infer<typeof paymentMoveSchema>;
+
+export const newRefundSchema = z.object({
+  id: idField.optional(),
+  amountCents: cents('Amount'),
+  viaSquare: z.boolean().default(false),
+});
+export type NewRefund = z.infer<typeof newRefundSchema>;

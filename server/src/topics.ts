@@ -3,6 +3,7 @@ import { sweepWorker } from './accounts/sweep';
 import { bookingRoutes } from './bookings/routes';
 import { businessRoutes } from './business/routes';
 import { mailWorker } from './notifications/mailJob';
+import { paymentRoutes } from './payments/routes';
 import type { Worker } from './platform/jobs';
 import type { LiveSocket } from './platform/live';
 import { route, type Route } from './platform/route';
@@ -10,7 +11,7 @@ import type { Services } from './platform/services';
 
 const healthRoute = route('GET /health', 'public', ({ services }) => services.db.one('select true as ok', []));
 
-export const routes: Route[] = [healthRoute, ...bookingRoutes, ...accountRoutes, ...businessRoutes];
+export const routes: Route[] = [healthRoute, ...bookingRoutes, ...accountRoutes, ...businessRoutes, ...paymentRoutes];
 
 export const workers: Worker<Services>[] = [mailWorker, sweepWorker];
 

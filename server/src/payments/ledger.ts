@@ -1,6 +1,7 @@
-import { ledgerOf } from '@dancecard/domain/ledger';
+import { depositDueCents, ledgerOf } from '@dancecard/domain/ledger';
 import type { LockedEvent } from '../bookings/lockedEvent';
 import type { Work } from '../platform/services';
+import { retireCheckout } from './liveCheckout';
 import { listPayments } from './paymentQueries';
 
 /** Stores the event's status with the totals that follow from it. Call it after any change to status, price or payments. */
@@ -25,4 +26,19 @@ export async function saveLedger({ tx, now }: Work, event: LockedEvent): Promise
     ],
   );
   return { ...event, ...ledger };
+}
+
+/** Follows up a change to an event's payments: its totals, and a checkout that was made for another amount due. */
+export async function settleLedger(
+  work: Work,
+  before: LockedEvent,
+  changes?: Partial<LockedEvent>,
+): Promise<LockedEvent> {
+  const event = await saveLedger(work, { ...before, ...changes });
+  const isDueTheSame =
+    event.balanceCents === before.balanceCents &&
+    event.pendingCents <= before.pendingCents &&
+    depositDueCents(event) === depositDueCents(before);
+  if (!isDueTheSame) await retireCheckout(work, event.id);
+  return event;
 }

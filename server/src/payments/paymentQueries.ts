@@ -18,3 +18,7 @@ export const CHECKOUT_COLUMNS = `c.id, c.event_id as "eventId", c.method, c.kind
 export function listPayments(db: Queries, eventId: string): Promise<Payment[]> {
   return db.rows(`select ${PAYMENT_COLUMNS} from payments p where p.event_id = $1 order by p.position`, [eventId]);
 }
+
+export function readPayment(db: Queries, id: string): Promise<Payment> {
+  return db.one(`select ${PAYMENT_COLUMNS} from payments p where p.id = $1`, [id]);
+}

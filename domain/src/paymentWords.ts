@@ -1,0 +1,17 @@
+import { formatMoney } from './money';
+import { METHOD_LABELS, type Payment, type PaymentMethod } from './payments';
+
+/** "by card", "by Zelle", "in cash" */
+export function paidBy(method: PaymentMethod): string {
+  if (method === 'cash') return 'in cash';
+  return `by ${method === 'card' ? method : METHOD_LABELS[method]}`;
+}
+
+/** "Deposit of $300.00 by Zelle" */
+export function describePayment({
+  kind,
+  amountCents,
+  method,
+}: Pick<Payment, 'kind' | 'amountCents' | 'method'>): string {
+  return `${kind === 'deposit' ? 'Deposit' : 'Payment'} of ${formatMoney(amountCents)} ${paidBy(method)}`;
+}
