@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
 import type { RequestHandler } from 'express';
 import { createTokens } from './accounts/tokens';
+import { followCatalogue } from './catalogue/catalogueFile';
 import { businessDate } from './platform/businessDate';
 import { openDatabase } from './platform/database';
 import { createHttpApp } from './platform/http';
@@ -18,6 +19,8 @@ export interface ServerOptions extends Outside {
   tokenSecret: string;
   trustProxy?: number;
   limits?: LimitCounts;
+  /** In place of the bundled one. */
+  catalogueFile?: string;
   /** Runs before the routes. */
   middleware?: RequestHandler[];
 }
@@ -44,7 +47,7 @@ async function drain(http: HttpServer): Promise<void> {
 }
 
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { databaseUrl, tokenSecret, trustProxy = 0, limits, middleware = [], ...outside } = options;
+  const { databaseUrl, tokenSecret, trustProxy = 0, limits, catalogueFile, middleware = [], ...outside } = options;
   const { clock, log, timeZone } = outside;
   await migrate(databaseUrl);
   const db = openDatabase({ url: databaseUrl, timeZone, log });
@@ -57,6 +60,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     tokens: createTokens(tokenSecret, db, clock),
     today: businessDate(timeZone, clock),
   };
+  const stopFollowingCatalogue = await followCatalogue(services, catalogueFile);
   await services.jobs.work(services, workers);
   const stopSockets = serveSockets(services, socketHandlers);
   let served: HttpServer | undefined;
@@ -76,6 +80,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       await once(http.listen(port, host), 'listening');
     },
     async stop() {
+      stopFollowingCatalogue();
       stopSockets();
       if (served) {
         const drained = drain(served);

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes';
 import { sweepWorker } from './accounts/sweep';
 import { bookingRoutes } from './bookings/routes';
 import { businessRoutes } from './business/routes';
+import { catalogueRoutes } from './catalogue/routes';
 import { mailWorker } from './notifications/mailJob';
 import { paymentRoutes } from './payments/routes';
 import type { Worker } from './platform/jobs';
@@ -11,7 +12,14 @@ import type { Services } from './platform/services';
 
 const healthRoute = route('GET /health', 'public', ({ services }) => services.db.one('select true as ok', []));
 
-export const routes: Route[] = [healthRoute, ...bookingRoutes, ...accountRoutes, ...businessRoutes, ...paymentRoutes];
+export const routes: Route[] = [
+  healthRoute,
+  ...bookingRoutes,
+  ...accountRoutes,
+  ...businessRoutes,
+  ...catalogueRoutes,
+  ...paymentRoutes,
+];
 
 export const workers: Worker<Services>[] = [mailWorker, sweepWorker];
 
