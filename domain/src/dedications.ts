@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idField, optionalText, requiredText } from './fields';
-import { MAX_LENGTH } from './limits';
+import { MAX_COUNT, MAX_LENGTH } from './limits';
+import { refuse, type Refusal } from './refusal';
 
 export interface Dedication {
   id: string;
@@ -23,3 +24,8 @@ export type NewDedication = z.infer<typeof newDedicationSchema>;
 
 export const dedicationEditSchema = dedicationSchema.partial();
 export type DedicationEdit = z.infer<typeof dedicationEditSchema>;
+
+export function checkRoomForDedication(count: number): Refusal | null {
+  if (count < MAX_COUNT.dedications) return null;
+  return refuse('list_full', `An event can have at most ${MAX_COUNT.dedications} dedications`);
+}

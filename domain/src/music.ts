@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, optionalText, requiredText, wholeNumber } from './fields';
 import { MAX_COUNT, MAX_LENGTH } from './limits';
-import { refuse, type Refusal } from './refusal';
+import { refuse, refuseField, type Refusal } from './refusal';
 
 export const SONG_LISTS = ['must', 'love', 'dnp'] as const;
 export type SongList = (typeof SONG_LISTS)[number];
@@ -27,7 +27,13 @@ export interface Song extends CatalogueSong {
   createdAt: string;
 }
 
-export const orderField = wholeNumber('Order', 0, 1_000_000_000);
+const MAX_ORDER = 1_000_000_000;
+export const orderField = wholeNumber('Order', 0, MAX_ORDER);
+
+export function orderAfter(order: number): number {
+  return Math.min(order + 1, MAX_ORDER);
+}
+
 const listField = z.enum(SONG_LISTS, 'List must be must, love or dnp');
 const noteField = optionalText('Note', MAX_LENGTH.songNote);
 
@@ -64,6 +70,12 @@ export const songBatchSchema = z.object({
 });
 export type SongBatch = z.infer<typeof songBatchSchema>;
 
+/** The reply of POST /events/:id/songs/batch. A `reason` is in words for the user. */
+export interface SongBatchResult {
+  added: Song[];
+  skipped: { title: string; artist: string; reason: string }[];
+}
+
 /** The twins that can't stay once their song is on `list`: only Do Not Play excludes the others. */
 export function excludedBy<Twin extends { list: SongList }>(list: SongList, twins: Twin[]): Twin[] {
   return twins.filter((twin) => (twin.list === 'dnp') !== (list === 'dnp'));
@@ -84,4 +96,10 @@ export function checkSongPlacement(placement: {
     return refuse('list_full', `${LIST_LABELS[list]} is full: a list holds ${MAX_COUNT.songsPerList} songs`);
   }
   return null;
+}
+
+/** For a moment or a dedication. `song` is the event's own entry with the chosen id, if it has one. */
+export function checkSongChoice(song: { list: SongList } | undefined): Refusal | null {
+  if (!song) return refuseField('songId', "That song isn't on this event's lists");
+  return song.list === 'dnp' ? refuse('song_conflict', `That song is on ${LIST_LABELS.dnp}`) : null;
 }

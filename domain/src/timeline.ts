@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idField, optionalText, requiredText, timeField, wholeNumber } from './fields';
-import { MAX_LENGTH } from './limits';
+import { MAX_COUNT, MAX_LENGTH } from './limits';
 import { orderField } from './music';
+import { refuse, type Refusal } from './refusal';
 import { crossesMidnight, MINUTES_PER_DAY, toMinutes, type Hours } from './time';
 
 export interface TimelineItem {
@@ -30,6 +31,11 @@ export type NewMoment = z.infer<typeof newMomentSchema>;
 
 export const momentEditSchema = momentSchema.partial();
 export type MomentEdit = z.infer<typeof momentEditSchema>;
+
+export function checkRoomForMoment(count: number): Refusal | null {
+  if (count < MAX_COUNT.moments) return null;
+  return refuse('list_full', `A timeline can have at most ${MAX_COUNT.moments} moments`);
+}
 
 export function isNextDay(time: string, event: Hours): boolean {
   return (crossesMidnight(event) && time <= event.endTime) || (time < '05:00' && event.startTime >= '12:00');

@@ -3,18 +3,22 @@ import { sweepWorker } from './accounts/sweep';
 import { bookingRoutes } from './bookings/routes';
 import { businessRoutes } from './business/routes';
 import { catalogueRoutes } from './catalogue/routes';
+import { musicRoutes } from './music/routes';
 import { mailWorker } from './notifications/mailJob';
 import { paymentRoutes } from './payments/routes';
 import type { Worker } from './platform/jobs';
 import type { LiveSocket } from './platform/live';
 import { route, type Route } from './platform/route';
 import type { Services } from './platform/services';
+import { timelineRoutes } from './timeline/routes';
 
 const healthRoute = route('GET /health', 'public', ({ services }) => services.db.one('select true as ok', []));
 
 export const routes: Route[] = [
   healthRoute,
   ...bookingRoutes,
+  ...musicRoutes,
+  ...timelineRoutes,
   ...accountRoutes,
   ...businessRoutes,
   ...catalogueRoutes,
