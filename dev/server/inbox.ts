@@ -1,9 +1,12 @@
 import type { Mailer } from '@dancecard/server/notifications/mailer';
+import type { PushService } from '@dancecard/server/notifications/pushService';
 
 export interface InboxItem {
   id: number;
   kind: 'mail' | 'push';
+  /** An e-mail address, also for a push. */
   to: string;
+  pushToken?: string;
   title: string;
   text: string;
   data?: unknown;
@@ -15,6 +18,7 @@ export interface Inbox {
   /** Newest first. */
   items: InboxItem[];
   mailer: Mailer;
+  pushService(emailOf: (userId: string) => Promise<string>): PushService;
 }
 
 const KEPT_ITEMS = 2000;
@@ -33,5 +37,12 @@ export function createInbox(onItem?: (item: InboxItem) => void): Inbox {
   return {
     items,
     mailer: { send: async ({ to, subject, text }) => receive({ kind: 'mail', to, title: subject, text }) },
+    pushService: (emailOf) => ({
+      async send({ token, title, body, data }) {
+        receive({ kind: 'push', to: await emailOf(data.userId), pushToken: token, title, text: body, data });
+        return String(lastId);
+      },
+      checkReceipt: async () => {},
+    }),
   };
 }

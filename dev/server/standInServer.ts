@@ -6,7 +6,7 @@ import type { Services } from '@dancecard/server/platform/services';
 import cors from 'cors';
 import type { Inbox } from './inbox';
 
-export interface StandInOptions extends Omit<ServerOptions, 'mailer' | 'publicUrl'> {
+export interface StandInOptions extends Omit<ServerOptions, 'mailer' | 'push' | 'publicUrl'> {
   inbox: Inbox;
   /** The address that it listens on and that its links name. */
   host?: string;
@@ -38,12 +38,18 @@ export async function startStandInServer({
   const http = createHttpServer();
   await once(http.listen(port, host), 'listening');
   const url = `http://${host}:${(http.address() as AddressInfo).port}`;
-  const server = await createServer({
+  const emailOf = async (userId: string): Promise<string> => {
+    const { db } = (await starting).services;
+    return (await db.one<{ email: string }>('select email from users where id = $1', [userId])).email;
+  };
+  const starting = createServer({
     mailer: inbox.mailer,
+    push: inbox.pushService(emailOf),
     publicUrl: url,
     ...options,
     middleware: [allowLocalPages, ...(options.middleware ?? [])],
   });
+  const server = await starting;
   server.serve(http);
   return { url, services: server.services, stop: server.stop };
 }

@@ -36,6 +36,7 @@ export type NewMessage = z.infer<typeof newMessageSchema>;
 
 /** Marks the other side's messages read, up to a position or else all of them. */
 export const readMarkSchema = z.object({ eventId: idField, position: z.int32().positive().optional() });
+export type ReadMark = z.infer<typeof readMarkSchema>;
 
 export interface ReadReceipt {
   eventId: string;
@@ -46,7 +47,7 @@ export interface ReadReceipt {
 
 export interface EventsToServer {
   'message:send'(message: NewMessage, acknowledge: (reply: { message: Message } | { error: Refusal }) => void): void;
-  'message:read'(mark: z.infer<typeof readMarkSchema>): void;
+  'message:read'(mark: ReadMark): void;
 }
 
 export interface EventsToApp {

@@ -13,3 +13,22 @@ create table messages (
   unique (sender_id, client_id)
 );
 create index unread_messages on messages (sender_role, event_id) where read_at is null;
+
+-- Each thread's last message, so that listing threads never reads through the others.
+create table threads (
+  event_id uuid primary key,
+  last_position int not null,
+  last_sent_at timestamptz(3) not null,
+  foreign key (event_id, last_position) references messages (event_id, position) on delete cascade
+);
+create index on threads (last_sent_at, event_id);
+
+create function advance_threads() returns trigger language plpgsql as $$
+begin
+  insert into threads
+    select distinct on (event_id) event_id, position, sent_at from added order by event_id, position desc
+    on conflict (event_id) do update set last_position = excluded.last_position, last_sent_at = excluded.last_sent_at;
+  return null;
+end $$;
+create trigger advance_threads after insert on messages referencing new table as added
+  for each statement execute function advance_threads();

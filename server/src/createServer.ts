@@ -12,7 +12,7 @@ import { migrate } from './platform/migrate';
 import { createRateLimits, type LimitCounts } from './platform/rateLimits';
 import type { Outside, Services } from './platform/services';
 import { serveSockets } from './platform/sockets';
-import { routes, socketHandlers, workers } from './topics';
+import { routes, socketRoutes, workers } from './topics';
 
 export interface ServerOptions extends Outside {
   databaseUrl: string;
@@ -62,7 +62,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   };
   const stopFollowingCatalogue = await followCatalogue(services, catalogueFile);
   await services.jobs.work(services, workers);
-  const stopSockets = serveSockets(services, socketHandlers);
+  const stopSockets = serveSockets(services, socketRoutes);
   let served: HttpServer | undefined;
 
   function serve(http: HttpServer): void {

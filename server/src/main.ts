@@ -1,4 +1,5 @@
 import { createServer } from './createServer';
+import { createExpoPush } from './notifications/expoPush';
 import { createSmtpMailer } from './notifications/mailer';
 import { onShutdown, runCommand } from './platform/command';
 import { createLog } from './platform/logging';
@@ -14,6 +15,7 @@ await runCommand(async () => {
     timeZone: settings.BUSINESS_TIME_ZONE,
     trustProxy: settings.TRUST_PROXY,
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    push: createExpoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }),
     clock: () => new Date(),
     log,
   });

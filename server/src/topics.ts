@@ -4,12 +4,14 @@ import { bookingRoutes } from './bookings/routes';
 import { businessRoutes } from './business/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import { musicRoutes } from './music/routes';
+import { chatRoutes, chatSocketRoutes } from './chat/routes';
 import { mailWorker } from './notifications/mailJob';
+import { pushWorker, receiptWorker } from './notifications/pushWorkers';
 import { paymentRoutes } from './payments/routes';
 import type { Worker } from './platform/jobs';
-import type { LiveSocket } from './platform/live';
 import { route, type Route } from './platform/route';
 import type { Services } from './platform/services';
+import type { SocketRoute } from './platform/socketRoute';
 import { timelineRoutes } from './timeline/routes';
 
 const healthRoute = route('GET /health', 'public', ({ services }) => services.db.one('select true as ok', []));
@@ -19,12 +21,13 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...musicRoutes,
   ...timelineRoutes,
+  ...chatRoutes,
   ...accountRoutes,
   ...businessRoutes,
   ...catalogueRoutes,
   ...paymentRoutes,
 ];
 
-export const workers: Worker<Services>[] = [mailWorker, sweepWorker];
+export const workers: Worker<Services>[] = [mailWorker, pushWorker, receiptWorker, sweepWorker];
 
-export const socketHandlers: ((services: Services, socket: LiveSocket) => void)[] = [];
+export const socketRoutes: SocketRoute[] = chatSocketRoutes;

@@ -15,6 +15,8 @@ export interface PushNotice extends Notice {
   eventId: string;
   clientId: string;
   sides: Role[];
+  /** Narrows it to one phone. */
+  sessionId?: string;
 }
 
 export const pushJob: Job<PushNotice> = { name: 'push' };

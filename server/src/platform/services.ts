@@ -2,6 +2,7 @@ import type { Role } from '@dancecard/domain/accounts';
 import type { Logger } from 'pino';
 import type { Tokens } from '../accounts/tokens';
 import type { Mailer } from '../notifications/mailer';
+import type { PushService } from '../notifications/pushService';
 import type { Database, Transaction } from './database';
 import type { Jobs } from './jobs';
 import type { Live } from './live';
@@ -10,6 +11,7 @@ import type { RateLimits } from './rateLimits';
 /** The server's outside world, as its entry point hands it in. */
 export interface Outside {
   mailer: Mailer;
+  push: PushService;
   clock(): Date;
   log: Logger;
   /** Without a trailing slash. */

@@ -3,6 +3,7 @@ import { explainFailure } from './failures';
 import { bearerToken } from './http';
 import { eventRoom, sessionRoom, STAFF_ROOM, userRoom, type LiveSocket, type OwnedEvent } from './live';
 import type { Services } from './services';
+import { answerSockets, type SocketRoute } from './socketRoute';
 
 const RECHECK_MS = 2000;
 
@@ -15,10 +16,7 @@ async function roomsOf({ db }: Services, { data: { actor } }: LiveSocket): Promi
 }
 
 /** Admits signed-in sockets to their rooms, and cuts those whose sign-in has ended. Returns how to stop. */
-export function serveSockets(
-  services: Services,
-  handlers: ((services: Services, socket: LiveSocket) => void)[],
-): () => void {
+export function serveSockets(services: Services, routes: SocketRoute[]): () => void {
   const {
     live: { io },
     tokens,
@@ -42,8 +40,8 @@ export function serveSockets(
     ),
   );
 
+  io.on('connection', answerSockets(services, routes));
   io.on('connection', (socket) => {
-    for (const handle of handlers) handle(services, socket);
     // An event made during the handshake found no socket to join to its room.
     roomsOf(services, socket).then(
       (rooms) => socket.join(rooms),
