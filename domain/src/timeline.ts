@@ -3,7 +3,7 @@ import { idField, optionalText, requiredText, timeField, wholeNumber } from './f
 import { MAX_COUNT, MAX_LENGTH } from './limits';
 import { orderField } from './music';
 import { refuse, type Refusal } from './refusal';
-import { crossesMidnight, MINUTES_PER_DAY, toMinutes, type Hours } from './time';
+import { crossesMidnight, formatTime, MINUTES_PER_DAY, toMinutes, type Hours } from './time';
 
 export interface TimelineItem {
   id: string;
@@ -41,6 +41,11 @@ export function isNextDay(time: string, event: Hours): boolean {
   return (crossesMidnight(event) && time <= event.endTime) || (time < '05:00' && event.startTime >= '12:00');
 }
 
+/** "7:00 PM", "12:20 AM, next day" */
+export function formatMomentTime(time: string, event: Hours): string {
+  return isNextDay(time, event) ? `${formatTime(time)}, next day` : formatTime(time);
+}
+
 /** Minutes since the midnight that starts the event's date. */
 export function minutesIntoEventDay(time: string, event: Hours): number {
   return toMinutes(time) + (isNextDay(time, event) ? MINUTES_PER_DAY : 0);
@@ -53,4 +58,13 @@ export function sortTimeline<Item extends Pick<TimelineItem, 'time' | 'order'>>(
   return [...items].sort(
     (a, b) => minutesIntoEventDay(a.time, event) - minutesIntoEventDay(b.time, event) || a.order - b.order,
   );
+}
+
+/** The edits that put a moment ahead of the one before it at the same time. `timeline` is in order. */
+export function moveEarlier(moment: TimelineItem, timeline: TimelineItem[]): Pick<TimelineItem, 'id' | 'order'>[] {
+  const tied = timeline.filter(({ time }) => time === moment.time);
+  const place = tied.findIndex(({ id }) => id === moment.id);
+  if (place < 1) return [];
+  tied.splice(place - 1, 0, ...tied.splice(place, 1));
+  return tied.flatMap(({ id, order }, index) => (order === index ? [] : [{ id, order: index }]));
 }
