@@ -13,6 +13,7 @@ test('an error shows from the first try until it is put right', async () => {
   expect(form.current.field('guests').error).toBeUndefined();
   await act(() => form.current.submit());
   expect(form.current.field('guests').error).toBe('At least one guest');
+  expect(form.current.invalid).toBe(true);
   expect(onSubmit).not.toHaveBeenCalled();
   await act(async () => form.current.field('guests').onChange('150'));
   expect(form.current.field('guests').error).toBeUndefined();

@@ -19,6 +19,8 @@ export interface ZodForm<Values> {
   values: Values;
   dirty: boolean;
   submitting: boolean;
+  /** Some field shows an error. A long form says so by its button, since that field may be out of sight. */
+  invalid: boolean;
   /** A failure that belongs to no field. */
   error: string | undefined;
   /** Props for Field, DateTimeField or ChoiceChips. */
@@ -67,6 +69,7 @@ export function useZodForm<Values extends object, Parsed>(options: Options<Value
     values: formik.values,
     dirty: formik.dirty,
     submitting: formik.isSubmitting,
+    invalid: names.length > 0,
     error: names.length === 0 ? failure?.message : unplaced === undefined ? undefined : errors[unplaced],
     field: (name) => ({ value: formik.values[name], onChange: (value) => setValue(name, value), error: errors[name] }),
     setValue,
