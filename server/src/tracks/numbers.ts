@@ -11,7 +11,7 @@ const decimal = (text: string): number => (text.trim() ? Number(text.replace(','
 const whole = (text: string): number => (GROUPED.test(text) ? Number(text.replace(/\D/g, '')) : decimal(text));
 const plausible = (ms: number): number | null => (ms >= 1 && ms <= DAY_MS ? Math.round(ms) : null);
 
-export const fromMilliseconds = (text = ''): number | null => plausible(whole(text));
+export const fromMilliseconds = (text = ''): number | null => plausible(whole(text.replace(/\s?ms$/, '')));
 
 export const fromSeconds = (text = ''): number | null => plausible(decimal(text) * 1000);
 

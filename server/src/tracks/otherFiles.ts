@@ -16,6 +16,7 @@ const OTHER_FILES: [opening: RegExp, what: string, advice: string][] = [
   [/^(?:\x1f\x8b|Rar!\x1a|7z\xbc\xaf)/, 'a compressed archive', 'Unpack it and import the file inside.'],
   [/^(?:ID3[\x02-\x04]|fLaC|OggS|RIFF....(?:WAVE|AVI )|FORM....AIF|\0...ftyp|\xff\xfb)/s, 'audio or video', EXPORT],
   [/^(?:vrsn\0|SQLite format 3)/, "a DJ program's own database", EXPORT],
+  [/^name {5}/, "Serato's text export", 'Export the history as CSV instead.'],
   [/^\{\\rtf/, 'a rich text (RTF) document', PASTE],
   [/^(?:\[\s*)?\{\s*"/, 'a JSON file', EXPORT],
 ];

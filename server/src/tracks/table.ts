@@ -11,8 +11,8 @@ import type { Entry, TrackList } from './trackList';
 /** Exports, ours included, put an apostrophe before text that a spreadsheet would run as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
 
-/** An empty cell, or the rule under a Markdown table's header. */
-const BLANK = /^(?::?-{3,}:?)?\s*$/;
+/** Empty cells only, or Markdown's rules and fences. */
+const EMPTY_ROW = /^(?:""|[\s,;|:`-])+$/;
 
 function toEntry(row: Row): Entry {
   return {
@@ -23,13 +23,14 @@ function toEntry(row: Row): Entry {
     durationMs: fromMilliseconds(row('milliseconds')) ?? fromLength(row('length')),
     path: nativePath(row('path')),
     popularity: fromPopularity(row('popularity')) ?? fromPlayCount(row('plays')),
+    skip: !row('artist') && /^totals?:?$/i.test(row('title')) ? 'summaryRow' : undefined,
   };
 }
 
 async function* bodyOf(file: TextFile, { headerLines, dialect }: Layout): AsyncGenerator<string> {
   let above = headerLines;
   for await (const lines of linesOf(file)) {
-    const body = lines.slice(above);
+    const body = lines.slice(above).filter((line) => !EMPTY_ROW.test(line));
     above = Math.max(0, above - lines.length);
     if (body.length > 0) yield `${(dialect.repair ? body.map(dialect.repair) : body).join('\n')}\n`;
   }
@@ -51,10 +52,9 @@ export async function readTable(file: TextFile, layout: Layout, list: TrackList)
   try {
     await pipeline(bodyOf(file, layout), parser, async (records: AsyncIterable<string[]>) => {
       for await (const cells of records) {
-        if (cells.every((cell) => BLANK.test(cell))) continue;
         const row: Row = (column) => (cells[columns[column] ?? cells.length] ?? '').trim().replace(FORMULA_GUARD, '');
         const entry = toEntry(row);
-        entry.skip = dialect.skip?.(row, rows) || undefined;
+        entry.skip = dialect.skip?.(row, rows) || entry.skip;
         if (headerLines === 0 && entry.artist) entry.otherReadings = [{ title: entry.artist, artist: row('title') }];
         list.add(entry);
         rows++;

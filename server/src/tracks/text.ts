@@ -13,8 +13,9 @@ export interface TextFile {
   pieces: AsyncIterable<string>;
 }
 
-/** Small enough that the slowest parser gets through one piece in a few milliseconds. */
+/** Both are small enough that the slowest parser gets through one in a few milliseconds. */
 const PIECE_BYTES = 16 * 1024;
+const LINES_PER_TURN = 128;
 const FIRST_LINES = 50;
 /** No row, line or tag of a real file comes near this many characters. */
 export const MAX_ENTRY_LENGTH = 256 * 1024;
@@ -42,7 +43,7 @@ export async function openText<Result>(
   }
 }
 
-/** Whole lines, a piece's worth at a time. */
+/** Whole lines, a few at a time. */
 export async function* linesOf(file: TextFile): AsyncGenerator<string[]> {
   let unfinished = '';
   let afterReturn = false;
@@ -54,7 +55,10 @@ export async function* linesOf(file: TextFile): AsyncGenerator<string[]> {
     if (unfinished.length > MAX_ENTRY_LENGTH) {
       throw invalid('This file has a line far too long to be a song. Put each song on a line of its own.');
     }
-    if (lines.length > 0) yield lines;
+    for (let at = 0; at < lines.length; at += LINES_PER_TURN) {
+      if (at > 0) await setImmediate();
+      yield lines.slice(at, at + LINES_PER_TURN);
+    }
   }
   yield [unfinished];
 }

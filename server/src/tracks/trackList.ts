@@ -43,6 +43,7 @@ const tidyName = ({ title, artist }: SongName): SongName => ({ title: tidy(title
 export class TrackList {
   tracks: Track[] = [];
   readonly skipped: Skipped = {};
+  private skippedCount = 0;
 
   constructor(private readonly maxTracks: number) {}
 
@@ -51,12 +52,11 @@ export class TrackList {
     const title = tidy(entry.title) || tidy(titleFromPath(path ?? ''));
     const skip = entry.skip ?? (title ? null : 'untitled');
     if (skip) {
+      if (++this.skippedCount > this.maxTracks) throw this.tooMany('rows');
       this.skipped[skip] = (this.skipped[skip] ?? 0) + 1;
       return null;
     }
-    if (this.tracks.length === this.maxTracks) {
-      throw tooLarge(`This list has too many songs: the limit is ${countOf(this.maxTracks, 'track')}`);
-    }
+    if (this.tracks.length === this.maxTracks) throw this.tooMany('songs');
     const artist = tidy(entry.artist);
     const readings = entry.otherReadings ?? (artist ? NO_READINGS : splitReadings(title));
     const track = {
@@ -70,6 +70,10 @@ export class TrackList {
     };
     this.tracks.push(track);
     return track;
+  }
+
+  private tooMany(what: string): Error {
+    return tooLarge(`This list has too many ${what}: the limit is ${countOf(this.maxTracks, 'track')}`);
   }
 
   whyEmpty(): string {

@@ -3,7 +3,7 @@ import { linesOf, type TextFile } from './text';
 import type { Entry, TrackList } from './trackList';
 
 const MAX_LINE_LENGTH = 1000;
-const HEADING = /^#+\s|:\**$|^[-=_*~\s]{3,}$/;
+const HEADING = /^#+\s|^```|:\**$|^[-=_*~\s]{3,}$/;
 const BULLET =
   /^(?:[-*+>–—]\s+|-(?=\p{L})|[•◦▪●‣·☐☑✓✔]\s*|#?\(?\d{1,4}(?:[.)](?!\d)|:\s)\s*|#\d+\s+|\d+\t)?(?:\[[ x]\]\s*)?/iu;
 const NUMBER_AND_DASH = /^\d{1,3} [-–] (?=.+ (?:[-–—]|by) )/;

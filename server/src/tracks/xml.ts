@@ -6,16 +6,16 @@ import { XML_DIALECTS } from './xmlDialects';
 import type { XmlListener } from './xmlListener';
 
 const MAX_DEPTH = 100;
+/** DJ programs copy the odd control character out of a tag as "&#1;", which XML forbids. */
+const MAX_STRAY_CHARACTERS = 100_000;
 const CUT_SHORT = 'This XML file is incomplete: it was cut short (truncated). Export it again.';
 const UNKNOWN = 'This is a web page or XML file, but not one from rekordbox, Traktor, VirtualDJ or Apple Music';
 
 export const isXml = (head: string): boolean =>
   /^\s*<(?:\?xml|!|html)/i.test(head) || XML_DIALECTS.some(({ root }) => head.trimStart().startsWith(`<${root}`));
 
-function refuseDamage({ message }: Error, line: number): void {
-  // DJ programs copy control characters out of tags as "&#1;", which XML forbids.
-  if (message.includes('malformed character entity')) return;
-  throw invalid(
+function explainDamage({ message }: Error, line: number): Error {
+  return invalid(
     message.includes('undefined entity')
       ? `This XML file uses a custom entity on line ${line}, which we don't expand. Export it again.`
       : `This XML file is damaged on line ${line}. Export it again.`,
@@ -29,6 +29,7 @@ export async function readXml(file: TextFile, list: TrackList): Promise<string> 
   let listener: XmlListener | undefined;
   let depth = 0;
   let sinceLastTag = 0;
+  let strayCharacters = 0;
 
   function start(rootName: string): XmlListener {
     const dialect = XML_DIALECTS.find(({ root }) => root === rootName);
@@ -42,7 +43,10 @@ export async function readXml(file: TextFile, list: TrackList): Promise<string> 
     return started;
   }
 
-  parser.on('error', (error) => refuseDamage(error, parser.line));
+  parser.on('error', (error) => {
+    const isStray = error.message.includes('malformed character entity');
+    if (!isStray || ++strayCharacters > MAX_STRAY_CHARACTERS) throw explainDamage(error, parser.line);
+  });
   parser.on('opentag', ({ name, attributes }) => {
     sinceLastTag = 0;
     if (++depth > MAX_DEPTH) parser.fail('nested too deeply');
