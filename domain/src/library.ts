@@ -2,9 +2,26 @@ import { z } from 'zod';
 import { idField } from './fields';
 import type { CatalogueSong } from './music';
 import type { SongName } from './songIdentity';
+import { countOf } from './words';
 
-/** How many of a file's rows were left out, by reason. */
-export type SkippedRows = Partial<Record<string, number>>;
+const SKIP_REASONS = {
+  untitled: 'no title',
+  notMusic: 'not a song',
+  sample: 'sample or loop',
+  summaryRow: 'summary of the set',
+};
+
+export type SkipReason = keyof typeof SKIP_REASONS;
+
+/** How many of a file's rows were left out, for each reason that occurred. */
+export type SkippedRows = Partial<Record<SkipReason, number>>;
+
+/** A line for each reason, such as "2 rows skipped: no title". */
+export function describeSkipped(skipped: SkippedRows): string[] {
+  return Object.entries(skipped).map(
+    ([reason, count]) => `${countOf(count, 'row')} skipped: ${SKIP_REASONS[reason as SkipReason]}`,
+  );
+}
 
 /** Title and artist are as written in the file. */
 export interface PreviewTrack extends SongName {
@@ -44,7 +61,7 @@ export interface TrackVersion extends SongName {
 }
 
 export interface CrateSong extends CatalogueSong {
-  /** `several` lasts until the DJ has chosen a version. */
+  /** `several` asks the DJ to choose, also where the only version is another recording, such as a remix. */
   status: 'found' | 'missing' | 'several';
   /** Closest first. */
   versions: TrackVersion[];

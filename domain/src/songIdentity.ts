@@ -40,15 +40,10 @@ export function foldText(text: string): string {
     .trim();
 }
 
-/** Spells the folded "believing" as "believin", since titles are written both ways. */
-export function dropFinalG(folded: string): string {
-  return folded.replace(/([a-z]{2}in)g\b/g, '$1');
-}
-
 function keyOf(text: string): string {
-  const words = dropFinalG(foldText(text)).replace(/^the | (?:and|n)(?= )/g, '');
+  const words = foldText(text).replace(/^the | (?:and|n)(?= )/g, '');
   // A name of punctuation alone, such as "!!!", is its own key.
-  const key = (words || withoutAccents(text)).replace(/\s/g, '');
+  const key = (words || text.normalize('NFKC')).replace(/\s|\ufe0f/g, '').replace(/(..in)g/g, '$1'); // Believin'
   return key.length > MAX_KEY_LENGTH ? Array.from(key).slice(0, MAX_KEY_LENGTH).join('') : key;
 }
 

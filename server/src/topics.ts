@@ -5,6 +5,7 @@ import { businessRoutes } from './business/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import { musicRoutes } from './music/routes';
 import { chatRoutes, chatSocketRoutes } from './chat/routes';
+import { libraryRoutes } from './library/routes';
 import { mailWorker } from './notifications/mailJob';
 import { pushWorker, receiptWorker } from './notifications/pushWorkers';
 import { paymentRoutes } from './payments/routes';
@@ -25,6 +26,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...businessRoutes,
   ...catalogueRoutes,
+  ...libraryRoutes,
   ...paymentRoutes,
 ];
 

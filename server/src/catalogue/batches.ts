@@ -1,4 +1,4 @@
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
 /** Small enough that preparing one doesn't hold up other requests. */
 export function* batchesOf<Item>(items: readonly Item[]): Generator<Item[]> {

@@ -3,6 +3,7 @@ import type { Queries } from '../platform/database';
 import { KNOWN_SONG_COLUMNS, type KnownSong } from './knownSongs';
 import { FILLERS, type SearchForms } from './searchText';
 import { correctWords } from './spelling';
+import { hasTitleKey } from './titles';
 
 export interface Candidate extends KnownSong, SearchForms {}
 
@@ -18,7 +19,7 @@ const AS_TYPED = `${matching('$1', 50)}
   union (select ${COLUMNS} from known_songs
     where title_key >= $2 and title_key < $2 || chr(1114111) order by popularity desc limit 25)
   union (select song.* from unnest($3::text[]) as part, lateral (
-      select ${COLUMNS} from known_songs where title_key = part or (base_key = part and base_key <> title_key)
+      select ${COLUMNS} from known_songs where ${hasTitleKey('part')}
       order by words @@ $4::tsquery desc, popularity desc limit 25
     ) song order by length(part) desc limit 40)`;
 

@@ -1,4 +1,4 @@
-import { dropFinalG, foldText, leadArtistReadings, plainTitle, type SongName } from '@dancecard/domain/songIdentity';
+import { foldText, leadArtistReadings, plainTitle, type SongName } from '@dancecard/domain/songIdentity';
 import { baseTitle } from './titles';
 
 const NUMBERS = 'zero one two three four five six seven eight nine ten'.split(' ');
@@ -15,7 +15,9 @@ export const FILLERS = new Set(['and', 'n', 'the', 'by', 'feat', 'ft', 'featurin
 export function searchText(text: string): string {
   const folded = foldText(text.replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1')); // Y.M.C.A.
   if (!folded) return text.replace(/[\s|]/g, '');
-  return dropFinalG(folded).replace(/\b\d+\b/g, (number) => SPELLED_OUT.get(number) ?? number);
+  return folded
+    .replace(/([a-z]{2}in)g\b/g, '$1') // Believin'
+    .replace(/\b\d+\b/g, (number) => SPELLED_OUT.get(number) ?? number);
 }
 
 export function withoutSpaces(text: string): string {

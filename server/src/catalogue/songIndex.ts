@@ -11,7 +11,7 @@ import { keysOfTitle } from './titles';
 export interface IndexedSong extends SongName {
   durationMs: number | null;
   /** 0 to 100 */
-  popularity: number;
+  popularity: number | null;
   moments?: IdeaTag[];
 }
 
@@ -34,8 +34,10 @@ async function insertSongs(tx: Transaction, origin: Origin, songs: IndexedSong[]
   const identities = new Set<string>();
   const vocabulary = new Map<string, number>();
   // Popular songs also end up side by side on disk, where most searches look.
-  for (const batch of batchesOf(songs.toSorted((a, b) => b.popularity - a.popularity))) {
-    const rows = batch.flatMap(({ title, artist, durationMs, popularity, moments = [] }) => {
+  for (const batch of batchesOf(songs.toSorted((a, b) => (b.popularity ?? 0) - (a.popularity ?? 0)))) {
+    const rows = batch.flatMap((song) => {
+      const { title, artist, durationMs, moments = [] } = song;
+      const popularity = song.popularity ?? 0;
       const keys = keysOfTitle(title);
       const identity = `${keys.titleKey} ${leadArtistKeys(artist)[0]}`;
       if (identities.has(identity)) return [];

@@ -4,6 +4,8 @@ import { countTypos, typosAllowed } from './typos';
 const KEY_LENGTH = 7;
 const CORRECTIONS_PER_WORD = 8;
 
+const startOf = (word: string, length: number): string => Array.from(word).slice(0, length).join('');
+
 function lessOneLetter(text: string): string[] {
   const letters = Array.from(text);
   return letters.length < 3 ? [] : letters.map((_, index) => letters.toSpliced(index, 1).join(''));
@@ -11,13 +13,14 @@ function lessOneLetter(text: string): string[] {
 
 /** A word's start, whole and with each letter left out in turn. Two words a typo apart share one of these. */
 export function typoKeys(word: string): string[] {
-  const start = Array.from(word).slice(0, KEY_LENGTH).join('');
+  const start = startOf(word, KEY_LENGTH);
   return [...new Set([start, ...lessOneLetter(start)])];
 }
 
 function lookupKeys(word: string): string[] {
-  const keys = typoKeys(word);
-  return typosAllowed(word) < 2 ? keys : [...new Set([...keys, ...keys.flatMap(lessOneLetter)])];
+  const lessTwoLetters =
+    typosAllowed(word) < 2 ? [] : lessOneLetter(startOf(word, KEY_LENGTH + 1)).flatMap(lessOneLetter);
+  return [...new Set([...typoKeys(word), ...lessTwoLetters])];
 }
 
 /** `known` comes most popular first, which settles ties. */

@@ -24,6 +24,10 @@ const LINE_BREAK = /\r\n|\r|\n/;
 const CONTROLS_AND_BOMS = /[\0-\x08\x0b\x0c\x0e-\x1f\ufeff\ufffe\uffff]/g;
 const DAMAGED = "This file's text is damaged or in an older encoding. Save it as UTF-8 and try again.";
 
+export function refuseLargeFile(bytes: number, maxBytes: number): void {
+  if (bytes > maxBytes) throw tooLarge(`This file is too large: the limit is ${maxBytes / 2 ** 20} MB`);
+}
+
 /** Hands `read` the bytes as text, and lets go of their source however that ends. */
 export async function openText<Result>(
   bytes: Bytes,
@@ -70,7 +74,7 @@ async function* evenPieces(bytes: Bytes, maxBytes: number): AsyncGenerator<Buffe
   let filled = 0;
   for await (const chunk of bytes) {
     total += chunk.length;
-    if (total > maxBytes) throw tooLarge(`This file is too large: the limit is ${maxBytes / 2 ** 20} MB`);
+    refuseLargeFile(total, maxBytes);
     for (let at = 0; at < chunk.length;) {
       const part = chunk.subarray(at, at + PIECE_BYTES - filled);
       piece.set(part, filled);
