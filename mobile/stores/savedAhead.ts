@@ -1,0 +1,36 @@
+import type { Role } from '@dancecard/domain/accounts';
+import { currentDate } from '@dancecard/domain/business';
+import { isBooked, isOpen } from '@dancecard/domain/status';
+import { addDays } from '@dancecard/domain/time';
+import type { Cache, Resource } from './cache';
+import { eventDetail, eventList, overview, packages, profile, settings } from './resources';
+
+const PROVIDER_DAYS_AHEAD = 14;
+
+/** Most needed first, which is also the order in which the cache protects them. */
+function neededOffline(cache: Cache, role: Role): Resource<unknown>[] {
+  const business = cache.read(settings);
+  const today = business && currentDate(business, new Date());
+  // Yesterday's event may still be running after midnight.
+  const upcoming = role === 'client' ? eventList() : today && eventList({ from: addDays(today, -1), to: addDays(today, PROVIDER_DAYS_AHEAD) });
+  if (!upcoming) return [profile, settings];
+  const events = cache.read(upcoming)?.flatMap((page) => page.items) ?? [];
+  const plans = events.filter(({ status }) => (role === 'client' ? isOpen(status) : isBooked(status))).map(({ id }) => eventDetail(id));
+  return [profile, settings, packages, overview, upcoming, ...plans];
+}
+
+/** Keeps full plans on the phone without their being opened. Returns how to stop. */
+export function saveAhead(cache: Cache, role: Role): () => void {
+  const watches = new Map<string, () => void>();
+
+  function adjust(): void {
+    const needed = neededOffline(cache, role);
+    for (const [key, stop] of watches) {
+      if (!needed.some((resource) => resource.key === key) && watches.delete(key)) stop();
+    }
+    for (const resource of needed) if (!watches.has(resource.key)) watches.set(resource.key, cache.watch(resource));
+  }
+
+  adjust();
+  return cache.store.subscribe(adjust);
+}
