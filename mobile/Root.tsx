@@ -8,11 +8,12 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { KitProvider } from '@/components/ui/KitProvider';
 import { navigationTheme } from '@/constants/navigationTheme';
-import { DeviceContext } from '@/contexts/DeviceContext';
-import type { Device } from '@/services/device';
+import { AppProvider } from '@/contexts/AppContext';
+import type { App } from '@/stores/createApp';
 
 const routes = require.context('./app', true, /\.tsx$/);
 
@@ -21,9 +22,10 @@ function Themed({ children }: PropsWithChildren) {
 }
 
 /** The whole app. Each entry point hands it the outside world, and as children any dialogs of its own. */
-export function Root({ device, children }: PropsWithChildren<{ device: Device }>): ReactNode {
+export function Root({ app, children }: PropsWithChildren<{ app: App }>): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ Onest_400Regular, Onest_500Medium, Onest_600SemiBold, ...Ionicons.font });
-  const ready = fontsLoaded || fontError !== null;
+  const isRestored = useStore(app.session, ({ account }) => account !== undefined);
+  const ready = isRestored && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -31,14 +33,14 @@ export function Root({ device, children }: PropsWithChildren<{ device: Device }>
 
   if (!ready) return null;
   return (
-    <DeviceContext value={device}>
+    <AppProvider app={app}>
       <StatusBar style="dark" />
-      <CrashBoundary onCrash={device.reportCrash}>
+      <CrashBoundary onCrash={app.device.reportCrash}>
         <KitProvider>
           <ExpoRoot context={routes} wrapper={Themed} />
           {children}
         </KitProvider>
       </CrashBoundary>
-    </DeviceContext>
+    </AppProvider>
   );
 }

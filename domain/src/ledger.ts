@@ -22,6 +22,16 @@ export function refundCents(payment: Pick<Payment, 'refunds'>, state: Refund['st
   return sumCents(payment.refunds.filter((refund) => refund.state === state));
 }
 
+export function owedEitherWay(event: {
+  status: EventStatus;
+  priceCents: number;
+  paidCents: number;
+  keptCents: number;
+}): Pick<Ledger, 'balanceCents' | 'refundDueCents'> {
+  const owedCents = (isCalledOff(event.status) ? event.keptCents : event.priceCents) - event.paidCents;
+  return { balanceCents: Math.max(0, owedCents), refundDueCents: Math.max(0, -owedCents) };
+}
+
 export function ledgerOf(
   event: { status: EventStatus; priceCents: number; keptCents: number },
   payments: Payment[],
@@ -33,13 +43,11 @@ export function ledgerOf(
     0,
   );
   const keptCents = Math.min(event.keptCents, paidCents);
-  const owedCents = isCalledOff(event.status) ? keptCents : event.priceCents;
   const hasDeposit = [...confirmed, ...pending].some((payment) => payment.kind === 'deposit');
   return {
     paidCents,
     pendingCents: sumCents(pending),
-    balanceCents: Math.max(0, owedCents - paidCents),
-    refundDueCents: Math.max(0, paidCents - owedCents),
+    ...owedEitherWay({ ...event, paidCents, keptCents }),
     keptCents,
     holdsDate:
       event.status === 'confirmed' || event.status === 'completed' || (event.status === 'requested' && hasDeposit),

@@ -9,9 +9,19 @@ export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export interface Api {
   get<Reply>(path: string): Promise<Reply>;
   /** Sending again with the same `key` has no second effect. */
-  send<Reply>(method: WriteMethod, path: string, body?: object, options?: { key?: string; timeoutMs?: number }): Promise<Reply>;
+  send<Reply>(
+    method: WriteMethod,
+    path: string,
+    body?: object,
+    options?: { key?: string; timeoutMs?: number },
+  ): Promise<Reply>;
   /** Sends a file's or a text's bytes. */
-  upload<Reply>(method: 'POST' | 'PUT', path: string, content: PickedFile | string, onProgress?: (sentFraction: number) => void): Promise<Reply>;
+  upload<Reply>(
+    method: 'POST' | 'PUT',
+    path: string,
+    content: PickedFile | string,
+    onProgress?: (sentFraction: number) => void,
+  ): Promise<Reply>;
   download(path: string): Promise<Uint8Array>;
 }
 
@@ -41,13 +51,18 @@ function parseJson(text: string): unknown {
 }
 
 export function withQuery(path: string, query: Record<string, string | number | boolean | null | undefined>): string {
-  const pairs = Object.entries(query).flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []));
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value ? [`${name}=${encodeURIComponent(value)}`] : [],
+  );
   return pairs.length === 0 ? path : `${path}${path.includes('?') ? '&' : '?'}${pairs.join('&')}`;
 }
 
 export function createApi({ apiUrl, token, onReachable, onUnauthenticated }: ApiOptions): Api {
   const http = createAxios({ baseURL: apiUrl, validateStatus: null });
-  const authorized = (headers?: object): Record<string, string> => ({ ...headers, ...(token && { Authorization: `Bearer ${token()}` }) });
+  const authorized = (headers?: object): Record<string, string> => ({
+    ...headers,
+    ...(token && { Authorization: `Bearer ${token()}` }),
+  });
   const request = (config: AxiosRequestConfig): ReturnType<typeof http.get<ArrayBuffer>> =>
     http.request({ timeout: WRITE_TIMEOUT_MS, ...config, headers: authorized(config.headers) });
 
@@ -61,7 +76,9 @@ export function createApi({ apiUrl, token, onReachable, onUnauthenticated }: Api
     if (isSuccess) return data as Reply;
     if (isRefusal && status === 401) onUnauthenticated?.();
     if (isRefusal) throw new ApiError(status, refusal as Refusal);
-    throw status === 413 ? new ApiError(status, { code: 'too_large', message: 'That is too large for the server' }) : noAnswer();
+    throw status === 413
+      ? new ApiError(status, { code: 'too_large', message: 'That is too large for the server' })
+      : noAnswer();
   }
 
   async function fileAnswer(path: string): Promise<Answer> {

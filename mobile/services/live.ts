@@ -56,7 +56,10 @@ export function createLive(options: { apiUrl: string; token(): string; onUnauthe
     reconnect,
     async sendMessage(message) {
       const sentOn = socket.id;
-      const reply = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck('message:send', message).catch(() => null);
+      const reply = await socket
+        .timeout(ACK_TIMEOUT_MS)
+        .emitWithAck('message:send', message)
+        .catch(() => null);
       if (!reply && sentOn && sentOn !== socket.id) throw noAnswer();
       if (!reply || 'message' in reply) return reply?.message ?? null;
       if (reply.error.code !== 'unauthenticated') throw new ApiError(409, reply.error);

@@ -3,7 +3,14 @@ import { ledgerOf, owedEitherWay } from '@dancecard/domain/ledger';
 import type { BookingCommand } from './commands';
 
 const UNKNOWN_INSTANTS = { startsAt: null, endsAt: null, locksAt: null, locksOn: null };
-const NO_TERMS = { packageId: null, packageName: null, packageHours: null, packageDescription: null, priceCents: 0, depositCents: 0 };
+const NO_TERMS = {
+  packageId: null,
+  packageName: null,
+  packageHours: null,
+  packageDescription: null,
+  priceCents: 0,
+  depositCents: 0,
+};
 const NOTHING_YET = {
   declineReason: null,
   dateConflict: false,
@@ -20,7 +27,10 @@ const NOTHING_YET = {
   history: [],
 };
 
-export function draftFrom({ eventId, body, chosen }: BookingCommand & { type: 'event.create' }, queuedAt: string): EventDetail {
+export function draftFrom(
+  { eventId, body, chosen }: BookingCommand & { type: 'event.create' },
+  queuedAt: string,
+): EventDetail {
   const { venueName = '', venueAddress = '', requirements = '', clientEmail = null, clientPhone = null } = body;
   const terms = chosen ? packageTerms(chosen, body) : NO_TERMS;
   return {
@@ -54,7 +64,12 @@ export function applyToBooking<Event extends EventSummary>(event: Event, command
       return withTotals({ ...event, ...packageTerms(command.chosen, command.body) });
     case 'event.move': {
       const { status, reason = null } = command.body;
-      return withTotals({ ...event, status, declineReason: status === 'declined' ? reason : null, dateConflict: false });
+      return withTotals({
+        ...event,
+        status,
+        declineReason: status === 'declined' ? reason : null,
+        dateConflict: false,
+      });
     }
   }
 }

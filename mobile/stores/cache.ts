@@ -35,7 +35,9 @@ export interface Cache {
 }
 
 export function createCache(api: Api, shelf: CacheShelf): Cache {
-  const store: Cache['store'] = createStore(() => Object.fromEntries(shelf.restored.map(([key, data]) => [key, { data }])));
+  const store: Cache['store'] = createStore(() =>
+    Object.fromEntries(shelf.restored.map(([key, data]) => [key, { data }])),
+  );
   const watched = new Map<string, { resource: Resource<unknown>; watchers: number }>();
   const lastLoads = new Map<string, Promise<void>>();
   const waitingRefreshes = new Set<string>();
@@ -51,7 +53,8 @@ export function createCache(api: Api, shelf: CacheShelf): Cache {
     if (isClosed || after === before) return;
     store.setState({ [key]: after });
     if (after.data === undefined) await shelf.remove(key);
-    else if (after.data !== before?.data && toStored !== null) await shelf.save(key, toStored?.(after.data) ?? after.data, [...watched.keys()]);
+    else if (after.data !== before?.data && toStored !== null)
+      await shelf.save(key, toStored?.(after.data) ?? after.data, [...watched.keys()]);
   }
 
   async function loadNow<Data>(resource: Resource<Data>, load: Resource<Data>['load']): Promise<void> {

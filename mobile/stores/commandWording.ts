@@ -51,7 +51,8 @@ export function describeCommand(command: Command, event: EventDetail | undefined
   }
 }
 
-const TYPED_FIELD = /^(title|artist|notes?|message|text|reason|requirements|description|venmoHandle)$|name$|phone$|Email$|Address$|Instructions$|Note$/i;
+const TYPED_FIELD =
+  /^(title|artist|notes?|message|text|reason|requirements|description|venmoHandle)$|name$|phone$|Email$|Address$|Instructions$|Note$/i;
 
 /** The words that the user typed into a write, to copy when it can't be saved. */
 export function typedTextOf(command: Command): string {

@@ -62,7 +62,9 @@ export function touches(command: Command, subject: string): boolean {
 
 const COLLECTIONS: Record<string, string> = { song: 'songs', dedication: 'dedications', moment: 'timeline' };
 
-export function requestFor(command: Exclude<Command, MessageCommand>): [WriteMethod, path: string, body: object | undefined] {
+export function requestFor(
+  command: Exclude<Command, MessageCommand>,
+): [WriteMethod, path: string, body: object | undefined] {
   const { body } = command;
   const event = `/events/${eventIdOf(command)}`;
   switch (command.type) {

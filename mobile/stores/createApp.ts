@@ -41,6 +41,10 @@ export function createApp({ apiUrl: givenUrl, device, system, searchSongs }: App
   const session: App['session'] = createStore(() => ({}));
   const isSigningOut = async (): Promise<boolean> => (await storage.readAll(SIGNING_OUT)).length > 0;
 
+  // Deleting an account cuts its socket, which can end the session before the sign-out that clears its data.
+  let lastUserId: string | undefined;
+  session.subscribe(({ account }) => (lastUserId = account?.userId ?? lastUserId));
+
   // Steps that touch the stored token run one after another.
   let lastStep = Promise.resolve();
   function inTurn(step: () => Promise<void>): Promise<void> {
@@ -59,13 +63,15 @@ export function createApp({ apiUrl: givenUrl, device, system, searchSongs }: App
     void inTurn(() => tokenStore.clear());
   }
 
-  const open = (token: string): Promise<Account> => openAccount(token, { apiUrl, system, connection, tokenStore, searchSongs, onExpired });
+  const open = (token: string): Promise<Account> =>
+    openAccount(token, { apiUrl, system, connection, tokenStore, searchSongs, onExpired });
 
   async function finishSigningOut(): Promise<void> {
     if (!(await isSigningOut())) return;
     const token = await tokenStore.read();
     try {
-      if (token) await createApi({ apiUrl, token: () => token, onReachable: connection.report }).send('POST', '/auth/signout');
+      if (token)
+        await createApi({ apiUrl, token: () => token, onReachable: connection.report }).send('POST', '/auth/signout');
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) return;
     }
@@ -105,11 +111,9 @@ export function createApp({ apiUrl: givenUrl, device, system, searchSongs }: App
       });
     },
     async signOut() {
-      const { account } = session.getState();
-      if (!account) return;
       leave({ hasExpired: false });
       await inTurn(async () => {
-        await storage.removeWhere((key) => key.startsWith(`${account.userId}/`));
+        await storage.removeWhere((key) => key.startsWith(`${lastUserId}/`));
         await storage.write(SIGNING_OUT, 'true');
       });
       void inTurn(finishSigningOut);

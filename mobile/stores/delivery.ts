@@ -9,12 +9,18 @@ import type { OutboxEntry } from './outboxShelf';
 import { overlay, showsIn, targetOf } from './overlay';
 import { dependsOnEvent, eventDetail } from './resources';
 
-export async function deliver({ api, live, connection }: { api: Api; live: Live; connection: Connection }, { id, command }: OutboxEntry): Promise<unknown> {
-  if (command.type !== 'message.send') return api.send(...requestFor(command), { key: id, timeoutMs: ANSWER_TIMEOUT_MS });
+export async function deliver(
+  { api, live, connection }: { api: Api; live: Live; connection: Connection },
+  { id, command }: OutboxEntry,
+): Promise<unknown> {
+  if (command.type !== 'message.send')
+    return api.send(...requestFor(command), { key: id, timeoutMs: ANSWER_TIMEOUT_MS });
   const message = await live.sendMessage({ eventId: command.eventId, body: command.body.text, clientId: id });
   if (message) return message;
   live.reconnect();
-  throw (await connection.probe()) ? new ApiError(408, { code: 'unacknowledged', message: "The server didn't confirm this message" }) : noAnswer();
+  throw (await connection.probe())
+    ? new ApiError(408, { code: 'unacknowledged', message: "The server didn't confirm this message" })
+    : noAnswer();
 }
 
 /** Moves an accepted write from the overlay into the cache, so that the screen doesn't flicker while it refreshes. */
@@ -25,7 +31,12 @@ export async function absorb(cache: Cache, entry: OutboxEntry, reply: unknown): 
   const keys = new Set([target, ...Object.keys(cache.store.getState()).filter((key) => showsIn(key, command))]);
   const updates = [...keys].map((key) => cache.update({ key }, (data) => overlay(key, data, [entry])));
   if (isBookingCommand(command)) {
-    updates.push(cache.update(eventDetail(command.eventId), (event): EventDetail | undefined => event && { ...event, ...(reply as EventRecord) }));
+    updates.push(
+      cache.update(
+        eventDetail(command.eventId),
+        (event): EventDetail | undefined => event && { ...event, ...(reply as EventRecord) },
+      ),
+    );
   }
   const eventId = eventIdOf(command);
   cache.invalidate((key) => key === target || (eventId !== undefined && dependsOnEvent(key, eventId)));

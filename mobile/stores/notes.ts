@@ -11,7 +11,9 @@ export interface Notes {
 
 export async function openNotes(storage: Storage, prefix: string): Promise<Notes> {
   const stored = await storage.readAll(prefix);
-  const store: Notes['store'] = createStore(() => Object.fromEntries(stored.map(([name, text]) => [name, JSON.parse(text)])));
+  const store: Notes['store'] = createStore(() =>
+    Object.fromEntries(stored.map(([name, text]) => [name, JSON.parse(text)])),
+  );
   let isClosed = false;
   return {
     store,

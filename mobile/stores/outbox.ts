@@ -4,15 +4,16 @@ import { ApiError } from '@/services/apiError';
 import type { Command } from './commands';
 import type { OutboxEntry, OutboxShelf } from './outboxShelf';
 
-export type Outcome = { status: 'sent'; reply: unknown } | { status: 'queued' } | { status: 'refused'; refusal: Refusal };
+export type Outcome =
+  { status: 'sent'; reply: unknown } | { status: 'queued' } | { status: 'refused'; refusal: Refusal };
 
 export interface Outbox {
   /** `isHeldUp` is true while writes wait for the connection or the server. */
   store: StoreApi<{ entries: OutboxEntry[]; isHeldUp: boolean }>;
   /** If the write is refused, it stays in the outbox with its message until the user dismisses it. */
   enqueue(command: Command): void;
-  /** For a form, which shows a prompt refusal itself. Resolves as queued when the write has to wait. */
-  submit(command: Command): Promise<Outcome>;
+  /** For a form, which shows a refusal itself while it is open. Resolves as queued when the write has to wait. */
+  submit(command: Command, isOpen?: () => boolean): Promise<Outcome>;
   retry(id: string): void;
   discard(id: string): void;
   /** Listeners put an accepted write into the cache before it leaves the outbox. */
@@ -31,7 +32,10 @@ interface OutboxOptions {
 
 const FIRST_RETRY_MS = 500;
 const SLOWEST_RETRY_MS = 30_000;
-const STORAGE_FULL: Refusal = { code: 'storage', message: "This phone couldn't store the change. Free some space and try again" };
+const STORAGE_FULL: Refusal = {
+  code: 'storage',
+  message: "This phone couldn't store the change. Free some space and try again",
+};
 
 export const isQueued = (entry: OutboxEntry): boolean => !entry.refusal;
 
@@ -39,7 +43,7 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   const restored = await shelf.read();
   const store: Outbox['store'] = createStore(() => ({ entries: restored, isHeldUp: restored.some(isQueued) }));
   const entries = (): OutboxEntry[] => store.getState().entries;
-  const waitingForms = new Map<string, (outcome: Outcome) => void>();
+  const waitingForms = new Map<string, { resolve(outcome: Outcome): void; isOpen(): boolean }>();
   const sentListeners: Parameters<Outbox['onSent']>[0][] = [];
   const unsaved = new Set<string>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -48,8 +52,10 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   let isClosed = false;
 
   function answerForm(id: string, outcome: Outcome): boolean {
-    waitingForms.get(id)?.(outcome);
-    return waitingForms.delete(id);
+    const form = waitingForms.get(id);
+    waitingForms.delete(id);
+    form?.resolve(outcome);
+    return form?.isOpen() ?? false;
   }
 
   // An entry that stays on disk is sent again after a restart, and the server ignores the repeat.
@@ -90,7 +96,8 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
     isFlushing = true;
     clearTimeout(retryTimer);
     let next = entries().find(isQueued);
-    while (next && !unsaved.has(next.id) && !isClosed && isOnline() && (await attempt(next)) === 'done') next = entries().find(isQueued);
+    while (next && !unsaved.has(next.id) && !isClosed && isOnline() && (await attempt(next)) === 'done')
+      next = entries().find(isQueued);
     isFlushing = false;
     if (!next) return store.setState({ isHeldUp: false });
     if (isClosed || unsaved.has(next.id)) return;
@@ -100,8 +107,15 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   }
 
   async function append({ id, command, label }: Pick<OutboxEntry, 'id' | 'command' | 'label'>): Promise<void> {
-    if (isClosed) return void answerForm(id, { status: 'refused', refusal: { code: 'unauthenticated', message: 'Sign in again' } });
-    const entry = { id, command, label, position: (entries().at(-1)?.position ?? 0) + 1, queuedAt: new Date().toISOString() };
+    if (isClosed)
+      return void answerForm(id, { status: 'refused', refusal: { code: 'unauthenticated', message: 'Sign in again' } });
+    const entry = {
+      id,
+      command,
+      label,
+      position: (entries().at(-1)?.position ?? 0) + 1,
+      queuedAt: new Date().toISOString(),
+    };
     unsaved.add(id);
     store.setState({ entries: [...entries().filter((other) => other.id !== id), entry] });
     await shelf.save(entry).catch(() => refuse(entry, STORAGE_FULL));
@@ -119,10 +133,10 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   return {
     store,
     enqueue: (command) => add(newId(), command),
-    submit: (command) =>
+    submit: (command, isOpen = () => true) =>
       new Promise((resolve) => {
         const id = newId();
-        waitingForms.set(id, resolve);
+        waitingForms.set(id, { resolve, isOpen });
         add(id, command);
       }),
     retry(id) {

@@ -26,9 +26,13 @@ export interface OutboxShelf {
 export function outboxShelf(storage: Storage, prefix: string): OutboxShelf {
   return {
     async read() {
-      const stored = (await storage.readAll(prefix)).map(([, text]) => JSON.parse(text) as { format: number; entry: OutboxEntry });
+      const stored = (await storage.readAll(prefix)).map(
+        ([, text]) => JSON.parse(text) as { format: number; entry: OutboxEntry },
+      );
       // Entries written by a later release are left for it.
-      return stored.flatMap(({ format, entry }) => (format === FORMAT ? [entry] : [])).sort((a, b) => a.position - b.position);
+      return stored
+        .flatMap(({ format, entry }) => (format === FORMAT ? [entry] : []))
+        .sort((a, b) => a.position - b.position);
     },
     save: (entry) => storage.write(prefix + entry.id, JSON.stringify({ format: FORMAT, entry })),
     remove: (id) => storage.remove(prefix + id),

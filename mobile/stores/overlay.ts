@@ -37,7 +37,12 @@ export function showsIn(key: string, command: Command): boolean {
   return key === targetOf(command) || (isBookingCommand(command) && key.startsWith('/events?'));
 }
 
-function applyToList(key: string, pages: Page<EventSummary>[], command: BookingCommand, queuedAt: string): Page<EventSummary>[] {
+function applyToList(
+  key: string,
+  pages: Page<EventSummary>[],
+  command: BookingCommand,
+  queuedAt: string,
+): Page<EventSummary>[] {
   const isListed = pages.some(({ items }) => items.some(({ id }) => id === command.eventId));
   const isNew = command.type === 'event.create' && !isListed && LISTS_WITH_NEW_DRAFTS.includes(key);
   return pages.map(({ items, next }, index) => ({

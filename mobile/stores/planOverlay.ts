@@ -11,7 +11,8 @@ interface Item {
 const nextOrder = (items: { order: number }[]): number => Math.max(0, ...items.map((item) => item.order + 1));
 
 // The server may have made a change whose reply is yet to come, so adding twice must add once.
-const added = <Added extends Item>(items: Added[], item: Added): Added[] => (items.some(({ id }) => id === item.id) ? items : [...items, item]);
+const added = <Added extends Item>(items: Added[], item: Added): Added[] =>
+  items.some(({ id }) => id === item.id) ? items : [...items, item];
 const removed = <Kept extends Item>(items: Kept[], id: string): Kept[] => items.filter((item) => item.id !== id);
 
 export function edited<Edited extends Item>(items: Edited[], id: string, edit: Partial<Edited>): Edited[] {
@@ -21,7 +22,8 @@ export function edited<Edited extends Item>(items: Edited[], id: string, edit: P
 /** Moments and dedications lose a song that is gone or banned. */
 function withSongs(event: EventDetail, songs: Song[]): EventDetail {
   const playable = new Set(songs.filter((song) => song.list !== 'dnp').map((song) => song.id));
-  const relink = <User extends { songId: string | null }>(user: User): User => (!user.songId || playable.has(user.songId) ? user : { ...user, songId: null });
+  const relink = <User extends { songId: string | null }>(user: User): User =>
+    !user.songId || playable.has(user.songId) ? user : { ...user, songId: null };
   return { ...event, songs, dedications: event.dedications.map(relink), timeline: event.timeline.map(relink) };
 }
 

@@ -15,7 +15,11 @@ export const overview: Resource<Overview> = { key: '/overview' };
 export const eventDetail = (id: string): Resource<EventDetail> => ({ key: `/events/${id}` });
 
 /** With `eventId`, that event's own place doesn't count. */
-export function availability(range: { from: string; to: string; eventId?: string }): Resource<{ unavailable: string[] }> {
+export function availability(range: {
+  from: string;
+  to: string;
+  eventId?: string;
+}): Resource<{ unavailable: string[] }> {
   return { key: withQuery('/availability', range), toStored: null };
 }
 

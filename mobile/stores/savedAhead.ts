@@ -12,10 +12,15 @@ function neededOffline(cache: Cache, role: Role): Resource<unknown>[] {
   const business = cache.read(settings);
   const today = business && currentDate(business, new Date());
   // Yesterday's event may still be running after midnight.
-  const upcoming = role === 'client' ? eventList() : today && eventList({ from: addDays(today, -1), to: addDays(today, PROVIDER_DAYS_AHEAD) });
+  const upcoming =
+    role === 'client'
+      ? eventList()
+      : today && eventList({ from: addDays(today, -1), to: addDays(today, PROVIDER_DAYS_AHEAD) });
   if (!upcoming) return [profile, settings];
   const events = cache.read(upcoming)?.flatMap((page) => page.items) ?? [];
-  const plans = events.filter(({ status }) => (role === 'client' ? isOpen(status) : isBooked(status))).map(({ id }) => eventDetail(id));
+  const plans = events
+    .filter(({ status }) => (role === 'client' ? isOpen(status) : isBooked(status)))
+    .map(({ id }) => eventDetail(id));
   return [profile, settings, packages, overview, upcoming, ...plans];
 }
 
