@@ -7,7 +7,7 @@ export class SetupError extends Error {}
 
 const DEBIAN_SOCKETS = '/var/run/postgresql';
 
-/** DATABASE_URL, or else the OS user on the local server, as stock Debian and Homebrew installs accept. */
+/** DATABASE_URL, or else the OS user on the local server, which PostgreSQL from Debian or Homebrew accepts. */
 export function localDatabaseUrl(): string {
   const socket = existsSync(DEBIAN_SOCKETS) ? `?host=${DEBIAN_SOCKETS}` : '';
   const user = encodeURIComponent(userInfo().username);
