@@ -11,6 +11,10 @@ export async function forkServer(databaseUrl) {
   if (typeof url !== 'string') throw new Error('The server process ended before it listened');
   return {
     url,
+    async peakMegabytes() {
+      child.send('memory');
+      return Math.round((await once(child, 'message'))[0] / 1024);
+    },
     async stop() {
       child.disconnect();
       await exited;
