@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listForPickedSong, previewPlacement, songUses, summarizeList } from './songLists';
+import { listForPickedSong, previewPlacement, songUses, summarizeList, wantedEntry, wantedSongs } from './songLists';
 
 const atLast = (list) => ({ id: list, list, title: 'At Last', artist: 'Etta James' });
 const many = (count, list, durationMs = 230_000) =>
@@ -46,4 +46,10 @@ test('a song is used by its moments, then its dedications', () => {
   expect([...songUses({ timeline, dedications: [{ songId: 'a', toName: 'Nana' }] })]).toEqual([
     ['a', ['First Dance', 'For Nana']],
   ]);
+});
+
+test('a song on both wanted lists counts once, as its Must-Play entry, and a banned one not at all', () => {
+  const both = [atLast('love'), atLast('must')];
+  expect([wantedEntry(atLast('love'), both), wantedSongs(both)]).toEqual([atLast('must'), [atLast('must')]]);
+  expect([wantedEntry(atLast('dnp'), [atLast('dnp')]), wantedSongs([atLast('dnp')])]).toEqual([undefined, []]);
 });

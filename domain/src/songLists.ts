@@ -1,13 +1,25 @@
 import type { EventDetail } from './events';
 import { MAX_COUNT } from './limits';
-import { checkSongPlacement, excludedBy, type Song, type SongList } from './music';
+import { checkSongPlacement, excludedBy, type CatalogueSong, type Song, type SongList } from './music';
 import type { Refusal } from './refusal';
 import { twinsOf, type SongName } from './songIdentity';
 import { formatMinutes } from './time';
 
+/** A song as the user picked it: from search, from the event's lists, or typed in. */
+export type PickedSong = SongName & Partial<Pick<Song, 'catalogId' | 'artworkUrl' | 'durationMs'>>;
+
+export function toPicked(song: CatalogueSong | Song): PickedSong {
+  const { title, artist, artworkUrl, durationMs } = song;
+  return { title, artist, artworkUrl, durationMs, catalogId: 'catalogId' in song ? song.catalogId : song.id };
+}
+
 /** "At Last · Etta James" */
 export function describeSong({ title, artist }: SongName): string {
   return artist ? `${title} · ${artist}` : title;
+}
+
+export function songOf({ songId }: { songId: string | null }, { songs }: { songs: Song[] }): Song | undefined {
+  return songs.find(({ id }) => id === songId);
 }
 
 export function songsOn(list: SongList, songs: Song[]): Song[] {
@@ -48,6 +60,18 @@ export function previewPlacement(song: SongName & { id?: string }, list: SongLis
   const twins = twinsOf(song, songs).filter((twin) => twin.id !== song.id);
   const refusal = checkSongPlacement({ list, listSize: songsOn(list, songs).length, twins, move: true });
   return { refusal, displaced: excludedBy(list, twins) };
+}
+
+/** The entry that a moment or a dedication gets for this song, if the event already wants it. */
+export function wantedEntry(song: SongName, songs: Song[]): Song | undefined {
+  const twins = twinsOf(song, songs);
+  return songsOn('must', twins)[0] ?? songsOn('love', twins)[0];
+}
+
+/** Must-Play, then the rest of the Love List. */
+export function wantedSongs(songs: Song[]): Song[] {
+  const musts = songsOn('must', songs);
+  return [...musts, ...songsOn('love', songs).filter((song) => twinsOf(song, musts).length === 0)];
 }
 
 /** The list that a new song joins when it is picked for a moment or a dedication. */

@@ -11,7 +11,9 @@ export const MOMENT_PRESETS = [
   { title: 'Last Dance', durationMin: 5 },
 ] as const;
 
-export const USUAL_MOMENT_MINUTES = 10;
+export function usualMinutes(title: string): number {
+  return MOMENT_PRESETS.find((preset) => preset.title === title)?.durationMin ?? 10;
+}
 
 /** People plan in sequence, so a new moment starts where the latest addition ends. */
 export function suggestMomentTime(event: Hours & { timeline: TimelineItem[] }): string {

@@ -1,5 +1,5 @@
 import type { EventDetail, EventFields } from './events';
-import { describeSong } from './songLists';
+import { describeSong, songOf } from './songLists';
 import { formatDate, formatHours, formatMinutes } from './time';
 import { formatMomentTime, sortTimeline, type TimelineItem } from './timeline';
 
@@ -12,7 +12,7 @@ const detail = (label: string, text?: string): string | undefined =>
   text && `  ${label}: ${text.replace(/\s*[\r\n]\s*/g, '\n    ')}`;
 
 function momentText(moment: TimelineItem, event: PlannedEvent): string {
-  const song = event.songs.find(({ id }) => id === moment.songId);
+  const song = songOf(moment, event);
   const length = moment.durationMin > 0 ? ` (${formatMinutes(moment.durationMin)})` : '';
   return lines(
     `${formatMomentTime(moment.time, event)} – ${moment.title.replace(/\s+/g, ' ')}${length}`,
