@@ -2,8 +2,10 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createServer, type ServerOptions } from '@dancecard/server/createServer';
+import { createSquareGateway } from '@dancecard/server/payments/square/gateway';
 import type { Services } from '@dancecard/server/platform/services';
 import cors from 'cors';
+import { startSquareStandIn, type SquareStandIn } from '../../test/support/square/standIn';
 import type { Inbox } from './inbox';
 
 export interface StandInOptions extends Omit<ServerOptions, 'mailer' | 'push' | 'publicUrl'> {
@@ -11,11 +13,14 @@ export interface StandInOptions extends Omit<ServerOptions, 'mailer' | 'push' | 
   /** The address that it listens on and that its links name. */
   host?: string;
   port?: number;
+  /** False runs it as a server without Square settings. */
+  withSquare?: boolean;
 }
 
 export interface StandInServer {
   url: string;
   services: Services;
+  square?: SquareStandIn;
   stop(): Promise<void>;
 }
 
@@ -33,6 +38,7 @@ export async function startStandInServer({
   inbox,
   host = '127.0.0.1',
   port = 0,
+  withSquare = true,
   ...options
 }: StandInOptions): Promise<StandInServer> {
   const http = createHttpServer();
@@ -42,14 +48,16 @@ export async function startStandInServer({
     const { db } = (await starting).services;
     return (await db.one<{ email: string }>('select email from users where id = $1', [userId])).email;
   };
+  const square = withSquare ? await startSquareStandIn({ host, publicUrl: url, clock: options.clock }) : undefined;
   const starting = createServer({
     mailer: inbox.mailer,
     push: inbox.pushService(emailOf),
+    payments: square && createSquareGateway(square.settings),
     publicUrl: url,
     ...options,
     middleware: [allowLocalPages, ...(options.middleware ?? [])],
   });
   const server = await starting;
   server.serve(http);
-  return { url, services: server.services, stop: server.stop };
+  return { url, services: server.services, square, stop: () => server.stop().finally(square?.stop) };
 }

@@ -14,7 +14,7 @@ export interface Ledger {
   holdsDate: boolean;
 }
 
-export function sumCents(entries: { amountCents: number }[]): number {
+function sumCents(entries: { amountCents: number }[]): number {
   return entries.reduce((sum, entry) => sum + entry.amountCents, 0);
 }
 
@@ -32,16 +32,18 @@ export function owedEitherWay(event: {
   return { balanceCents: Math.max(0, owedCents), refundDueCents: Math.max(0, -owedCents) };
 }
 
+/** What the business still holds of a payment. */
+export function netCents(payment: Payment): number {
+  return payment.state === 'confirmed' ? payment.amountCents - refundCents(payment, 'completed') : 0;
+}
+
 export function ledgerOf(
   event: { status: EventStatus; priceCents: number; keptCents: number },
   payments: Payment[],
 ): Ledger {
   const confirmed = payments.filter((payment) => payment.state === 'confirmed');
   const pending = payments.filter((payment) => payment.state === 'pending');
-  const paidCents = confirmed.reduce(
-    (sum, payment) => sum + payment.amountCents - refundCents(payment, 'completed'),
-    0,
-  );
+  const paidCents = payments.reduce((sum, payment) => sum + netCents(payment), 0);
   const keptCents = Math.min(event.keptCents, paidCents);
   const hasDeposit = [...confirmed, ...pending].some((payment) => payment.kind === 'deposit');
   return {

@@ -1,7 +1,7 @@
 import type { Role } from './accounts';
 import { depositDueCents, type Ledger } from './ledger';
 import { formatMoney, formatPrice } from './money';
-import { isCheckoutMethod, type Payment, type PaymentKind } from './payments';
+import { CHECKOUT_MINUTES, isCheckoutMethod, type Checkout, type Payment, type PaymentKind } from './payments';
 import { refuse, type Refusal } from './refusal';
 import { isCalledOff, type EventStatus } from './status';
 
@@ -78,4 +78,17 @@ export function checkBesidePending({ balanceCents, pendingCents }: Ledger, amoun
         `With ${formatMoney(pendingCents)} already pending, this would be more than the balance of ${formatMoney(balanceCents)}`,
       )
     : null;
+}
+
+/** An event has one checkout at a time. Asking for the same again resumes it. */
+export function checkBesideCheckout(live: Checkout | null | undefined, offer: Offer): Refusal | null {
+  if (!live || !isCheckoutMethod(offer.method)) return null;
+  const amount = formatMoney(live.amountCents);
+  if (live.state === 'closing')
+    return refuse(
+      'checkout_closing',
+      `A payment of ${amount} may be on its way. If it doesn't arrive, you can pay by card again within ${CHECKOUT_MINUTES} minutes`,
+    );
+  const isSame = live.kind === offer.kind && live.amountCents === offer.amountCents;
+  return isSame ? null : refuse('checkout_open', `A checkout for ${amount} is open. Resume or cancel it first`);
 }

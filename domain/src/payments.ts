@@ -19,6 +19,14 @@ export const METHOD_LABELS: Record<PaymentMethod, string> = {
   cash: 'Cash',
 };
 
+/** A cardholder's complaint to their bank. It only ever moves along this list. */
+export const DISPUTE_STATES = ['inquiry', 'dropped', 'open', 'won', 'lost'] as const;
+export type DisputeState = (typeof DISPUTE_STATES)[number];
+
+export const CHECKOUT_MINUTES = 30;
+/** The server's page to which hosted checkout leads after a payment. */
+export const CHECKOUT_RETURN_PATH = '/payments/return';
+
 export interface Refund {
   id: string;
   paymentId: string;
@@ -36,19 +44,21 @@ export interface Payment {
   kind: PaymentKind;
   state: PaymentState;
   externalRef: string | null;
+  checkoutId: string | null;
+  dispute: DisputeState | null;
   recordedBy: string;
   createdAt: string;
   refunds: Refund[];
 }
 
-/** A hosted checkout that can still be paid. It is `closing` while Square hasn't confirmed a Cancel. */
+/** An event shows its checkout while that is `open`, or `closing` because Square hasn't confirmed a Cancel. */
 export interface Checkout {
   id: string;
   eventId: string;
   method: CheckoutMethod;
   kind: PaymentKind;
   amountCents: number;
-  state: 'open' | 'closing';
+  state: 'open' | 'closing' | 'closed' | 'paid';
   url: string | null;
   expiresAt: string;
 }
@@ -80,6 +90,8 @@ export type NewPayment = z.infer<typeof newPaymentSchema>;
 
 export const paymentMoveSchema = z.object({
   state: z.enum(['confirmed', 'rejected'], 'State must be confirmed or rejected'),
+  /** The state that the user was looking at, so that a stale screen can't undo someone else's decision. */
+  from: z.enum(['pending', 'confirmed', 'rejected'], 'From must be pending, confirmed or rejected').optional(),
   overbook: z.boolean().optional(),
 });
 export type PaymentMove = z.infer<typeof paymentMoveSchema>;

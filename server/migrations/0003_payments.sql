@@ -7,6 +7,8 @@ create table checkouts (
   kind text not null check (kind in ('deposit', 'balance')),
   amount_cents int not null check (amount_cents > 0),
   state text not null default 'open' check (state in ('open', 'closing', 'closed', 'paid')),
+  -- Kept because a repeated request to Square must have the same body, also after the event is renamed.
+  title text not null,
   url text,
   square_link_id text,
   square_order_id text unique,
@@ -26,6 +28,8 @@ create table payments (
   state text not null check (state in ('pending', 'confirmed', 'rejected', 'refunded')),
   external_ref text,
   square_payment_id text unique check ((square_payment_id is not null) = (method in ('card', 'square'))),
+  checkout_id uuid references checkouts check ((checkout_id is null) = (square_payment_id is null)),
+  dispute text check (dispute in ('inquiry', 'dropped', 'open', 'won', 'lost')),
   recorded_by uuid not null references users,
   created_at timestamptz not null
 );
@@ -41,3 +45,20 @@ create table refunds (
   created_at timestamptz not null
 );
 create index on refunds (payment_id);
+create index unanswered_refunds on refunds (created_at) where state = 'pending' and square_refund_id is null;
+
+-- Refunds and disputes that Square reported before we could tell what they belong to.
+create table waiting_reports (
+  id bigint generated always as identity primary key,
+  square_payment_id text not null,
+  report jsonb not null,
+  created_at timestamptz not null,
+  unique (square_payment_id, report)
+);
+
+-- How far Square's log of events has been read.
+create table square_log (
+  only_row boolean primary key default true check (only_row),
+  read_until timestamptz not null
+);
+insert into square_log (read_until) values ('epoch');

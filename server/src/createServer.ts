@@ -3,6 +3,7 @@ import { createServer as createHttpServer, type Server as HttpServer } from 'nod
 import type { RequestHandler } from 'express';
 import { createTokens } from './accounts/tokens';
 import { followCatalogue } from './catalogue/catalogueFile';
+import { reconcileSoon } from './payments/reconcile';
 import { businessDate } from './platform/businessDate';
 import { openDatabase } from './platform/database';
 import { createHttpApp } from './platform/http';
@@ -62,6 +63,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   };
   const stopFollowingCatalogue = await followCatalogue(services, catalogueFile);
   await services.jobs.work(services, workers);
+  await reconcileSoon(services);
   const stopSockets = serveSockets(services, socketRoutes);
   let served: HttpServer | undefined;
 

@@ -1,6 +1,7 @@
 import { createServer } from './createServer';
 import { createExpoPush } from './notifications/expoPush';
 import { createSmtpMailer } from './notifications/mailer';
+import { createSquareGateway } from './payments/square/gateway';
 import { onShutdown, runCommand } from './platform/command';
 import { createLog } from './platform/logging';
 import { readSettings, serverSettings } from './platform/settings';
@@ -16,6 +17,15 @@ await runCommand(async () => {
     trustProxy: settings.TRUST_PROXY,
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     push: createExpoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }),
+    payments: settings.SQUARE_API_URL
+      ? createSquareGateway({
+          apiUrl: settings.SQUARE_API_URL,
+          accessToken: settings.SQUARE_ACCESS_TOKEN!,
+          locationId: settings.SQUARE_LOCATION_ID!,
+          webhookKey: settings.SQUARE_WEBHOOK_KEY!,
+          publicUrl: settings.PUBLIC_URL,
+        })
+      : undefined,
     clock: () => new Date(),
     log,
   });

@@ -8,6 +8,8 @@ import { chatRoutes, chatSocketRoutes } from './chat/routes';
 import { libraryRoutes } from './library/routes';
 import { mailWorker } from './notifications/mailJob';
 import { pushWorker, receiptWorker } from './notifications/pushWorkers';
+import { closeLinkWorker } from './payments/checkoutLinks';
+import { reconcileWorker } from './payments/reconcile';
 import { paymentRoutes } from './payments/routes';
 import type { Worker } from './platform/jobs';
 import { route, type Route } from './platform/route';
@@ -30,6 +32,13 @@ export const routes: Route[] = [
   ...paymentRoutes,
 ];
 
-export const workers: Worker<Services>[] = [mailWorker, pushWorker, receiptWorker, sweepWorker];
+export const workers: Worker<Services>[] = [
+  mailWorker,
+  closeLinkWorker,
+  reconcileWorker,
+  pushWorker,
+  receiptWorker,
+  sweepWorker,
+];
 
 export const socketRoutes: SocketRoute[] = chatSocketRoutes;

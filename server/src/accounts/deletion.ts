@@ -1,6 +1,6 @@
 import { checkAccountDeletion } from '@dancecard/domain/deletion';
 import { lockEventsOf } from '../bookings/lockedEvent';
-import { hasLiveCheckout } from '../payments/liveCheckout';
+import { readLiveCheckout } from '../payments/liveCheckout';
 import { saveLedger } from '../payments/ledger';
 import { conflict, enforce } from '../platform/errors';
 import { userRoom } from '../platform/live';
@@ -16,7 +16,7 @@ export async function deleteAccount(work: UserWork): Promise<void> {
   const events = await lockEventsOf(work, actor.id);
   enforce(checkAccountDeletion(events));
   for (const draft of events.filter((event) => event.status === 'draft')) {
-    if (await hasLiveCheckout(work, draft.id))
+    if (await readLiveCheckout(work, draft.id))
       throw conflict('booking_open', `A payment for ${draft.name} may be on its way. Cancel its checkout first`);
     await saveLedger(work, { ...draft, status: 'cancelled' });
   }
@@ -38,6 +38,7 @@ export async function deleteAccount(work: UserWork): Promise<void> {
   await tx.run('update payments set external_ref = null where event_id = any($1) and square_payment_id is null', [
     eventIds,
   ]);
+  await tx.run("update checkouts set title = 'Deleted event' where event_id = any($1)", [eventIds]);
   // Replies stored for the providers' requests quote this client's events too.
   await tx.run('update idempotency_keys set reply = null where user_id = $1 or reply like any($2)', [
     actor.id,

@@ -9,7 +9,7 @@ export async function readBusinessSettings(services: Services, db: Queries): Pro
      from settings`,
     [services.today()],
   );
-  return { ...stored, timeZone: services.timeZone, cardPayments: 'payments' in services };
+  return { ...stored, timeZone: services.timeZone, cardPayments: Boolean(services.payments) };
 }
 
 export async function editBusinessSettings({ services, tx }: Work, edit: SettingsEdit): Promise<Settings> {

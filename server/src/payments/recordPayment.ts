@@ -30,14 +30,14 @@ export async function admitPayment(
 export async function addPayment(
   work: Work,
   before: LockedEvent,
-  entry: Omit<Payment, 'eventId' | 'createdAt' | 'refunds'>,
+  entry: Omit<Payment, 'eventId' | 'dispute' | 'refunds'>,
 ): Promise<Payment> {
-  const { id, method, kind, amountCents, state, externalRef, recordedBy } = entry;
+  const { id, method, kind, amountCents, state, externalRef, checkoutId, recordedBy, createdAt } = entry;
   const squareId = isCheckoutMethod(method) ? externalRef : null;
   await work.tx.run(
-    `insert into payments (id, event_id, method, kind, amount_cents, state, external_ref, square_payment_id, recorded_by, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
-    [id, before.id, method, kind, amountCents, state, externalRef, squareId, recordedBy, work.now],
+    `insert into payments (id, event_id, method, kind, amount_cents, state, external_ref, square_payment_id, checkout_id,
+       recorded_by, created_at) values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+    [id, before.id, method, kind, amountCents, state, externalRef, squareId, checkoutId, recordedBy, createdAt],
   );
   const isRequest = before.status === 'draft';
   const event = await settleLedger(work, before, isRequest ? { status: 'requested' } : {});
@@ -61,5 +61,13 @@ export async function recordPayment(work: UserWork, input: NewPayment): Promise<
   const event = await lockEvent(work, input.eventId);
   await admitPayment(work, event, { ...input, state });
   if (state === 'pending') await limitPendingPayments(work, event.id);
-  return addPayment(work, event, { ...input, id, state, externalRef: externalRef || null, recordedBy: work.actor.id });
+  return addPayment(work, event, {
+    ...input,
+    id,
+    state,
+    externalRef: externalRef || null,
+    checkoutId: null,
+    recordedBy: work.actor.id,
+    createdAt: work.now.toISOString(),
+  });
 }

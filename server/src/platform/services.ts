@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Tokens } from '../accounts/tokens';
 import type { Mailer } from '../notifications/mailer';
 import type { PushService } from '../notifications/pushService';
+import type { PaymentGateway } from '../payments/gateway';
 import type { Database, Transaction } from './database';
 import type { Jobs } from './jobs';
 import type { Live } from './live';
@@ -11,6 +12,8 @@ import type { RateLimits } from './rateLimits';
 /** The server's outside world, as its entry point hands it in. */
 export interface Outside {
   mailer: Mailer;
+  /** Without it, card and Square are not offered. */
+  payments?: PaymentGateway;
   push: PushService;
   clock(): Date;
   log: Logger;
