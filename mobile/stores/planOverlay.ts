@@ -1,5 +1,5 @@
 import type { EventDetail } from '@dancecard/domain/events';
-import { checkSongPlacement, excludedBy, type NewSong, type Song } from '@dancecard/domain/music';
+import { checkSongPlacement, excludedBy, orderAfter, type NewSong, type Song } from '@dancecard/domain/music';
 import { twinsOf } from '@dancecard/domain/songIdentity';
 import { sortTimeline } from '@dancecard/domain/timeline';
 import type { PlanCommand } from './commands';
@@ -8,7 +8,7 @@ interface Item {
   id: string;
 }
 
-const nextOrder = (items: { order: number }[]): number => Math.max(0, ...items.map((item) => item.order + 1));
+const nextOrder = (items: { order: number }[]): number => orderAfter(Math.max(0, ...items.map((item) => item.order)));
 
 // The server may have made a change whose reply is yet to come, so adding twice must add once.
 const added = <Added extends Item>(items: Added[], item: Added): Added[] =>
