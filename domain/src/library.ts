@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import { idField } from './fields';
 import type { CatalogueSong } from './music';
+import { refuse, type Refusal } from './refusal';
 import type { SongName } from './songIdentity';
 import { countOf } from './words';
+
+export function checkFileSize(bytes: number, maxBytes: number): Refusal | null {
+  return bytes > maxBytes ? refuse('too_large', `This file is too large: the limit is ${maxBytes / 2 ** 20} MB`) : null;
+}
 
 const SKIP_REASONS = {
   untitled: 'no title',
@@ -76,3 +81,13 @@ export interface Crate extends LibraryStatus {
 
 /** The body of PUT /events/:id/crate/:songId, which replies with the Crate. */
 export const versionChoiceSchema = z.object({ versionId: idField });
+export type VersionChoice = z.infer<typeof versionChoiceSchema>;
+
+/** The crate once the choice is made. A version that has left the library changes nothing. */
+export function withVersionChosen(crate: Crate, songId: string, { versionId }: VersionChoice): Crate {
+  const offersIt = (song: CrateSong): boolean => song.id === songId && song.versions.some(({ id }) => id === versionId);
+  return {
+    ...crate,
+    songs: crate.songs.map((song) => (offersIt(song) ? { ...song, status: 'found', versionId } : song)),
+  };
+}

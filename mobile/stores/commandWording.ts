@@ -37,6 +37,8 @@ export function describeCommand(command: Command, event: EventDetail | undefined
     case 'moment.edit':
     case 'moment.delete':
       return `${verb} ${quoted(event?.timeline.find(isItem)?.title, 'a moment')} on the timeline`;
+    case 'crate.choose':
+      return `Choose a version of ${quoted(event?.songs.find(isItem)?.title, 'a song')}`;
     case 'message.send':
       return `Send a message about ${eventName}`;
     case 'profile.edit':

@@ -2,6 +2,7 @@ import type { ProfileEdit } from '@dancecard/domain/accounts';
 import type { Package, PackageEdit, SettingsEdit } from '@dancecard/domain/business';
 import type { DedicationEdit, NewDedication } from '@dancecard/domain/dedications';
 import type { EventEdit, NewEvent, PackageChoice } from '@dancecard/domain/events';
+import type { VersionChoice } from '@dancecard/domain/library';
 import type { NewSong, SongBatch, SongEdit } from '@dancecard/domain/music';
 import type { StatusMove } from '@dancecard/domain/status';
 import type { MomentEdit, NewMoment } from '@dancecard/domain/timeline';
@@ -41,6 +42,7 @@ export type Command =
   | PlanCommand
   | BookingCommand
   | MessageCommand
+  | { type: 'crate.choose'; eventId: string; itemId: string; body: VersionChoice }
   | { type: 'profile.edit'; body: ProfileEdit }
   | { type: 'settings.edit'; body: SettingsEdit }
   | { type: 'package.edit'; itemId: string; body: PackageEdit }
@@ -78,6 +80,8 @@ export function requestFor(
       return ['POST', `${event}/status`, body];
     case 'song.addMany':
       return ['POST', `${event}/songs/batch`, body];
+    case 'crate.choose':
+      return ['PUT', `${event}/crate/${command.itemId}`, body];
     case 'profile.edit':
       return ['PATCH', '/me', body];
     case 'settings.edit':

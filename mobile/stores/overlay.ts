@@ -1,11 +1,12 @@
 import type { Package } from '@dancecard/domain/business';
 import type { EventDetail, EventSummary } from '@dancecard/domain/events';
 import type { Page } from '@dancecard/domain/fields';
+import { withVersionChosen, type Crate } from '@dancecard/domain/library';
 import { sortTimeline } from '@dancecard/domain/timeline';
 import { applyToBooking, draftFrom } from './bookingOverlay';
 import { isBookingCommand, type BookingCommand, type Command, type PlanCommand } from './commands';
 import { applyToPlan, edited } from './planOverlay';
-import { blockedDates, eventDetail, eventList, packages, profile, settings } from './resources';
+import { blockedDates, eventCrate, eventDetail, eventList, packages, profile, settings } from './resources';
 
 interface Write {
   command: Command;
@@ -19,6 +20,8 @@ export function targetOf(command: Command): string | undefined {
   switch (command.type) {
     case 'message.send':
       return undefined;
+    case 'crate.choose':
+      return eventCrate(command.eventId).key;
     case 'profile.edit':
       return profile.key;
     case 'settings.edit':
@@ -68,6 +71,8 @@ function applyWrite(key: string, data: unknown, { command, queuedAt }: Write): u
   switch (command.type) {
     case 'message.send':
       return data;
+    case 'crate.choose':
+      return withVersionChosen(data as Crate, command.itemId, command.body);
     case 'profile.edit':
     case 'settings.edit':
       return { ...(data as object), ...command.body };

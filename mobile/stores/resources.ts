@@ -2,6 +2,7 @@ import type { User } from '@dancecard/domain/accounts';
 import type { Package, Settings } from '@dancecard/domain/business';
 import type { EventDetail, EventSummary, Overview } from '@dancecard/domain/events';
 import type { Page } from '@dancecard/domain/fields';
+import type { Crate, LibraryStatus } from '@dancecard/domain/library';
 import type { EventStatus } from '@dancecard/domain/status';
 import { withQuery, type Api } from '@/services/api';
 import type { Resource } from './cache';
@@ -10,9 +11,11 @@ export const profile: Resource<User> = { key: '/me' };
 export const settings: Resource<Settings> = { key: '/settings' };
 export const packages: Resource<Package[]> = { key: '/packages' };
 export const blockedDates: Resource<string[]> = { key: '/blocked-dates' };
+export const libraryStatus: Resource<LibraryStatus> = { key: '/library' };
 export const overview: Resource<Overview> = { key: '/overview' };
 
 export const eventDetail = (id: string): Resource<EventDetail> => ({ key: `/events/${id}` });
+export const eventCrate = (id: string): Resource<Crate> => ({ key: `/events/${id}/crate` });
 
 /** With `eventId`, that event's own place doesn't count. */
 export function availability(range: {
@@ -55,7 +58,7 @@ export function eventList({ status, attention, q, from, to }: EventFilter = {}):
 }
 
 const SPANS_EVENTS = /^\/(events\?|threads|overview|availability)/;
-const OF_THE_BUSINESS = /^\/(settings|packages|blocked-dates|availability|library)/;
+const OF_THE_BUSINESS = /^\/(settings|packages|blocked-dates|availability|library)|\/crate$/;
 
 /** Messages arrive by themselves, so a change to the event leaves them alone. */
 export function dependsOnEvent(key: string, eventId: string): boolean {

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { checkFileSize } from '@dancecard/domain/library';
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { invalid, tooLarge } from '../platform/errors';
 import { refuseOtherFiles } from './otherFiles';
@@ -25,7 +26,8 @@ const CONTROLS_AND_BOMS = /[\0-\x08\x0b\x0c\x0e-\x1f\ufeff\ufffe\uffff]/g;
 const DAMAGED = "This file's text is damaged or in an older encoding. Save it as UTF-8 and try again.";
 
 export function refuseLargeFile(bytes: number, maxBytes: number): void {
-  if (bytes > maxBytes) throw tooLarge(`This file is too large: the limit is ${maxBytes / 2 ** 20} MB`);
+  const refusal = checkFileSize(bytes, maxBytes);
+  if (refusal) throw tooLarge(refusal.message);
 }
 
 /** Hands `read` the bytes as text, and lets go of their source however that ends. */
