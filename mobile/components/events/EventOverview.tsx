@@ -1,0 +1,59 @@
+import type { EventDetail } from '@dancecard/domain/events';
+import { checkDetailsEditable } from '@dancecard/domain/locks';
+import { formatDate, formatHours } from '@dancecard/domain/time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ClientContact } from '@/components/bookings/ClientContact';
+import { DeclineSheet } from '@/components/bookings/DeclineSheet';
+import { QueuedMark } from '@/components/offline/QueuedMark';
+import { Screen, TextLink } from '@/components/ui';
+import { useAccount } from '@/contexts/AppContext';
+import { useMarkSeen } from '@/hooks/useMarkSeen';
+import { useStatusMoves } from '@/hooks/useStatusMoves';
+import { eventHref } from '@/utils/eventHref';
+import { ClosingActions } from './ClosingActions';
+import { EventActions } from './EventActions';
+import { EventFacts } from './EventFacts';
+import { EventHistory } from './EventHistory';
+import { EventLinks } from './EventLinks';
+import { PackageSection } from './PackageSection';
+import { StatusBanners } from './StatusBanners';
+
+/** Event detail, for both roles. */
+export function EventOverview({ event }: { event: EventDetail }): ReactNode {
+  const { role } = useAccount();
+  const { move, declining } = useStatusMoves();
+  const pay = () => router.push(eventHref(event.id, 'payments'));
+  useMarkSeen(event);
+
+  return (
+    <Screen
+      back
+      title={event.name}
+      subtitle={`${formatDate(event.date, 'weekday')} · ${formatHours(event)}`}
+      actions={
+        <>
+          <QueuedMark subject={event.id} />
+          {!checkDetailsEditable(event) && (
+            <TextLink label="Edit" onPress={() => router.push(eventHref(event.id, 'edit'))} className="-mr-2" />
+          )}
+        </>
+      }
+      footer={<EventActions event={event} role={role} onMove={move} onPay={pay} />}
+    >
+      <View className="gap-3">
+        <StatusBanners event={event} role={role} />
+        <EventLinks event={event} />
+      </View>
+      <View className="gap-6">
+        {role === 'provider' && <ClientContact event={event} />}
+        <EventFacts event={event} />
+        <PackageSection event={event} role={role} />
+        <EventHistory history={event.history} role={role} />
+      </View>
+      <ClosingActions event={event} role={role} onMove={move} />
+      <DeclineSheet {...declining} />
+    </Screen>
+  );
+}

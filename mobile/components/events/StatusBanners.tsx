@@ -1,0 +1,69 @@
+import type { Role } from '@dancecard/domain/accounts';
+import type { EventDetail } from '@dancecard/domain/events';
+import { formatMoney } from '@dancecard/domain/money';
+import { isOpen, STATUS_LABELS } from '@dancecard/domain/status';
+import { formatDate } from '@dancecard/domain/time';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui';
+import { STATUS_TONES } from './StatusChip';
+import { UnavailableDate } from './UnavailableDate';
+
+type Wording = Record<Role, string>;
+
+function requestWording(event: EventDetail): Wording {
+  if (!event.holdsDate) {
+    const wasRefunded = event.payments.filter(({ kind }) => kind === 'deposit').at(-1)?.state === 'refunded';
+    const lost = `The deposit was ${wasRefunded ? 'refunded' : 'rejected or withdrawn'}, so the date is no longer held.`;
+    return { client: `${lost} Pay it to hold the date again.`, provider: lost };
+  }
+  if (event.paidCents === 0) {
+    return {
+      client: 'Your date is held while your DJ checks the deposit.',
+      provider: 'The date is held, and the deposit is yours to check.',
+    };
+  }
+  return {
+    client: 'Your deposit is in. Your DJ will confirm soon.',
+    provider: 'The client is waiting for your answer.',
+  };
+}
+
+function statusWording(event: EventDetail): Wording {
+  switch (event.status) {
+    case 'draft':
+      return {
+        client: 'Your date isn’t secured until you pay the deposit.',
+        provider: 'The date isn’t held until a deposit is paid or promised.',
+      };
+    case 'requested':
+      return requestWording(event);
+    case 'confirmed':
+      return { client: 'Your date is secured.', provider: 'The date is secured.' };
+    case 'declined':
+      return { client: event.declineReason ?? '', provider: event.declineReason ?? '' };
+    case 'completed':
+      return { client: 'Thank you for celebrating with us.', provider: 'Its details and plan are read-only.' };
+    case 'cancelled':
+      return { client: 'This booking isn’t going ahead.', provider: 'It no longer holds the date.' };
+  }
+}
+
+const CONFLICT: Wording = {
+  client: 'The date filled before your deposit arrived. Your DJ will decide whether it can still go ahead.',
+  provider: 'The date filled before this deposit arrived. Overbook it, move the event or decline.',
+};
+
+export function StatusBanners({ event, role }: { event: EventDetail; role: Role }): ReactNode {
+  const { status, refundDueCents } = event;
+  const refund = `${formatMoney(refundDueCents)} is due back to ${role === 'client' ? 'you' : 'the client'}.`;
+  return (
+    <>
+      <Banner tone={STATUS_TONES[status]} title={`${STATUS_LABELS[status]}.`} message={statusWording(event)[role]} />
+      {event.dateConflict && (
+        <Banner tone="danger" title={`Date conflict on ${formatDate(event.date, 'short')}.`} message={CONFLICT[role]} />
+      )}
+      {isOpen(status) && !event.holdsDate && <UnavailableDate event={event} />}
+      {refundDueCents > 0 && <Banner tone="warning" icon="arrow-undo" title="Refund pending" message={`· ${refund}`} />}
+    </>
+  );
+}

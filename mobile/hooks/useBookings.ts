@@ -1,0 +1,20 @@
+import type { EventSummary, Overview } from '@dancecard/domain/events';
+import type { EventStatus } from '@dancecard/domain/status';
+import { eventList, overview } from '@/stores/resources';
+import { useDebounced } from './useDebounced';
+import { usePaged, type Paged } from './usePaged';
+import { useResource } from './useResource';
+
+export type BookingFilter = 'all' | 'attention' | EventStatus;
+
+export function useBookings(filter: BookingFilter, search: string): Paged<EventSummary> & { counts?: Overview } {
+  const q = useDebounced(search.trim()) || undefined;
+  const narrowed = filter === 'all' ? {} : filter === 'attention' ? { attention: true } : { status: filter };
+  const bookings = usePaged(eventList({ ...narrowed, q }), 'id');
+  const counts = useResource(overview);
+  return {
+    ...bookings,
+    counts: counts.data,
+    refresh: async () => void (await Promise.all([bookings.refresh(), counts.refresh()])),
+  };
+}
