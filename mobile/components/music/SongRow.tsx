@@ -2,7 +2,8 @@ import type { SongName } from '@dancecard/domain/songIdentity';
 import { formatSongLength } from '@dancecard/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SongCover, Text, Touchable } from '@/components/ui';
+import { SongCover, Text } from '@/components/ui';
+import { RowBody } from './RowBody';
 
 interface Props {
   song: SongName & { artworkUrl?: string | null; durationMs?: number | null };
@@ -15,11 +16,9 @@ interface Props {
   onPress?(): void;
 }
 
-const row = 'min-h-[70px] flex-row items-center gap-3 border-b border-hairline py-2.5';
-
 export function SongRow({ song, chip, trailing, children, onPress }: Props): ReactNode {
-  const content = (
-    <>
+  return (
+    <RowBody onPress={onPress} className="min-h-[70px] flex-row items-center gap-3 border-b border-hairline py-2.5">
       <SongCover song={song} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -43,13 +42,6 @@ export function SongRow({ song, chip, trailing, children, onPress }: Props): Rea
         </Text>
       ) : null}
       {trailing}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} className={row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View className={row}>{content}</View>
+    </RowBody>
   );
 }

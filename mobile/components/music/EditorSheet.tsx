@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner, Button, Sheet } from '@/components/ui';
+import type { ZodForm } from '@/hooks/useZodForm';
+
+interface Props {
+  open: boolean;
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  tall?: boolean;
+  form: Pick<ZodForm<unknown>, 'dirty' | 'error' | 'submitting' | 'submit'>;
+  submitLabel?: string;
+  /** The tap alternative to swiping the row. */
+  onDelete?: (() => void) | null;
+  children: ReactNode;
+}
+
+/** A form in a sheet. */
+export function EditorSheet({ form, submitLabel = 'Save', onDelete, ...sheet }: Props): ReactNode {
+  const footer = (
+    <>
+      {form.error !== undefined && <Banner tone="danger" message={form.error} />}
+      <View className="flex-row gap-3">
+        {onDelete && (
+          <Button
+            label="Delete"
+            variant="dangerOutline"
+            className="flex-1"
+            onPress={() => {
+              sheet.onClose();
+              onDelete();
+            }}
+          />
+        )}
+        <Button label={submitLabel} loading={form.submitting} onPress={form.submit} className="flex-[2]" />
+      </View>
+    </>
+  );
+  return <Sheet {...sheet} dirty={form.dirty} footer={footer} />;
+}

@@ -1,0 +1,37 @@
+import type { Song } from '@dancecard/domain/music';
+import { memo, type ReactNode } from 'react';
+import { QueuedMark } from '@/components/offline/QueuedMark';
+import { Chip, SwipeRow, Text } from '@/components/ui';
+import { SongRow } from './SongRow';
+
+/** What a row of the plan can do. The functions must not change, or every row draws again. */
+export interface RowActions<Item> {
+  editable: boolean;
+  onOpen(item: Item): void;
+  onDelete(item: Item): void;
+}
+
+interface Props extends RowActions<Song> {
+  song: Song;
+  /** The moments and dedications that have it, in a few words. */
+  use?: string;
+}
+
+export const ListedSong = memo(function ListedSong({ song, use, editable, onOpen, onDelete }: Props): ReactNode {
+  return (
+    <SwipeRow name={song.title} disabled={!editable} onDelete={() => onDelete(song)}>
+      <SongRow
+        song={song}
+        chip={use !== undefined && <Chip tone="success" label={use} />}
+        onPress={editable ? () => onOpen(song) : undefined}
+      >
+        {song.note !== '' && (
+          <Text variant="detail" tone="brand">
+            {song.note}
+          </Text>
+        )}
+        <QueuedMark subject={song.id} className="mt-0.5 self-start" />
+      </SongRow>
+    </SwipeRow>
+  );
+});
