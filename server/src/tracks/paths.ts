@@ -3,9 +3,9 @@ import { unescape } from 'node:querystring';
 const DRIVE = /^[a-z]:/i;
 const FILE_URL = /^file:(?:\/\/(?:localhost)?)?/i;
 /** "https://…", "spotify:track:…", "netsearch://…" and rekordbox's notation for Beatport. */
-const STREAM = /^\/*(?:[a-z][a-z\d+.-]+:|v4\/catalog\/)/i;
+const STREAM = /^\/*(?:[a-z][a-z\d+.-]+:\S|v4\/catalog\/)/i;
 /** Older iTunes on a Mac: "Macintosh HD:Users:dj:Song.mp3". */
-const COLON_PATH = /^([^:/\\]{2,})(:[^/][^\\]*\.\w{2,4})$/;
+const COLON_PATH = /^([^:/\\]{2,})(:[^/\s][^\\]*\.\w{2,4})$/;
 const EXTENSION = /\.[a-z\d]{2,9}$/i;
 
 const onWindows = (path: string): string => path.replaceAll('/', '\\');

@@ -7,8 +7,8 @@ const DOUBTFUL_SEPARATORS = /[-,;/:]/g;
 const MAX_SPLITS = 3;
 
 const QUOTED = /^["“„«]([^"“”]+)["”“»]$|^['‘]([^'‘’]+)['’]$/;
-const QUOTED_TITLE_FIRST = /^["“„«]([^"“”]+)["”“»](?:$|\s*(?:by\s|[-–—,:])|\s(?![([]))/i;
-/** "Stand by Me", "Stand by Your Man" and "Blinded by the Light" name no artist. */
+const QUOTED_TITLE_FIRST = /^["“„«]([^"“”]+)["”“»](?:$|\s*(?:by\s|[-–—,:])|\s(?![([]|.*\s[-–—]\s))/i;
+/** "Stand by Me" and "Stand by Your Man" name no artist. */
 const NOT_AN_ARTIST = /^(?:(?:me|you|myself|yourself|now|night|day|side|one|step)$|(?:my|your)\s)/i;
 
 const unquote = (text: string): string => text.replace(QUOTED, '$1$2');
@@ -37,7 +37,7 @@ export function splitReadings(title: string): SongName[] {
 export function typedReadings(line: string): SongName[] {
   const whole = { title: unquote(line), artist: '' };
   const quoted = QUOTED_TITLE_FIRST.exec(line);
-  if (quoted) return [{ title: quoted[1]!, artist: unquote(line.slice(quoted[0].length).trim()) }];
+  if (quoted) return [{ title: quoted[1]!, artist: unquote(line.slice(quoted[0].length).trim()) }, whole];
   const sure = sureReadings(line);
   return sure.length > 0 ? [...sure, whole] : [whole, ...splitsAt(DOUBTFUL_SEPARATORS, line)];
 }

@@ -14,6 +14,9 @@ const FORMULA_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
 /** Empty cells only, or Markdown's rules and fences. */
 const EMPTY_ROW = /^(?:""|[\s,;|:`-])+$/;
 
+/** A total under a spreadsheet, or the date that heads a Serato set. */
+const SUMMARY = /^(?:totals?:?|\d{1,4}[./-]\d\d?[./-]\d{2,4})$/i;
+
 function toEntry(row: Row): Entry {
   return {
     title: row('title'),
@@ -23,7 +26,7 @@ function toEntry(row: Row): Entry {
     durationMs: fromMilliseconds(row('milliseconds')) ?? fromLength(row('length')),
     path: nativePath(row('path')),
     popularity: fromPopularity(row('popularity')) ?? fromPlayCount(row('plays')),
-    skip: !row('artist') && /^totals?:?$/i.test(row('title')) ? 'summaryRow' : undefined,
+    skip: !row('artist') && SUMMARY.test(row('title')) ? 'summaryRow' : undefined,
   };
 }
 

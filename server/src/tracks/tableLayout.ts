@@ -43,18 +43,19 @@ function isHeader(line: Line, index: number, lines: Line[]): boolean {
   if (line.columns.title === undefined) return line.columns.path !== undefined && knownColumns(line) > 1;
   if (knownColumns(line) > 1) return true;
   const width = line.cells.length;
-  return width === 1 ? index === 0 : lines.slice(0, index).every(({ cells }) => cells.length < width);
+  return width === 1
+    ? index === 0 && !/^#|:\s*$/.test(line.text)
+    : lines.slice(0, index).every(({ cells }) => cells.length < width);
 }
 
-/** Every line has the same number of cells, and none reads as "Title - Artist". */
+/** Every line has the same number of cells, and the first don't read as "Title - Artist". */
 function isTable(lines: Line[]): boolean {
   const sample = lines.slice(0, 10);
   const width = sample[0]?.cells.length ?? 0;
   const looksTyped = ({ text, delimiter }: Line): boolean =>
     delimiter !== '\t' && /\s(?:[-–—]|by)\s|^\d+[.)]\s/i.test(text);
-  return (
-    sample.length > 1 && width > 1 && !looksTyped(sample[0]!) && sample.every(({ cells }) => cells.length === width)
-  );
+  const isTyped = sample.slice(0, width === 2 ? 3 : 1).some(looksTyped);
+  return sample.length > 1 && width > 1 && !isTyped && sample.every(({ cells }) => cells.length === width);
 }
 
 function layoutOf({ cells, columns, delimiter, text, number }: Line): Layout {

@@ -3,7 +3,7 @@ import { linesOf, type TextFile } from './text';
 import type { Entry, TrackList } from './trackList';
 
 const MAX_LINE_LENGTH = 1000;
-const HEADING = /^#+\s|^```|:\**$|^[-=_*~\s]{3,}$/;
+const HEADING = /^#+\s|^```|:\**$|^[-=_*~\s]{3,}$|^(?:song|title|artist) [-–—] (?:song|title|artist)$/i;
 const BULLET =
   /^(?:[-*+>–—]\s+|-(?=\p{L})|[•◦▪●‣·☐☑✓✔]\s*|#?\(?\d{1,4}(?:[.)](?!\d)|:\s)\s*|#\d+\s+|\d+\t)?(?:\[[ x]\]\s*)?/iu;
 const NUMBER_AND_DASH = /^\d{1,3} [-–] (?=.+ (?:[-–—]|by) )/;
@@ -27,10 +27,11 @@ function toEntry(typed: string): Entry | null {
     .replace(MARKDOWN_LINK, '$1')
     .replace(LINK, '')
     .replace(EMPHASIS, '$2')
-    .replace(LABEL, '')
     .trim()
     .replace(/\s[-–—]$/, '');
-  const [likeliest, ...otherReadings] = typedReadings(text);
+  const [likeliest, ...otherReadings] = typedReadings(text.replace(LABEL, ''));
+  // "Last Dance: Donna Summer" only looks labelled.
+  if (!likeliest?.artist && LABEL.test(text)) otherReadings.push(...typedReadings(text));
   const isProse = !likeliest?.artist && text.split(' ').length >= PROSE_WORDS && /[.!?]$/.test(text);
   return isProse ? { skip: 'notMusic' } : { ...likeliest, otherReadings };
 }
