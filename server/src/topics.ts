@@ -15,6 +15,7 @@ import type { Worker } from './platform/jobs';
 import { route, type Route } from './platform/route';
 import type { Services } from './platform/services';
 import type { SocketRoute } from './platform/socketRoute';
+import { runSheetRoutes } from './runsheet/routes';
 import { timelineRoutes } from './timeline/routes';
 
 const healthRoute = route('GET /health', 'public', ({ services }) => services.db.one('select true as ok', []));
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...chatRoutes,
   ...accountRoutes,
   ...businessRoutes,
+  ...runSheetRoutes,
   ...catalogueRoutes,
   ...libraryRoutes,
   ...paymentRoutes,

@@ -1,0 +1,3 @@
+export default {
+  'GET /events/:id/run-sheet.pdf': { allows: 'owner and providers' },
+};
