@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { MAX_CENTS } from './limits';
 
 // Formatted here because Intl's output differs between phones.
@@ -31,3 +32,11 @@ export function parseAmount(typed: string): { cents: number } | { error: string 
   if (cents > MAX_CENTS) return { error: `Enter at most ${formatPrice(MAX_CENTS)}` };
   return { cents };
 }
+
+/** Reads typed dollars as cents. */
+export const typedAmount = z.string().transform((typed, context) => {
+  const amount = parseAmount(typed);
+  if ('cents' in amount) return amount.cents;
+  context.addIssue({ code: 'custom', message: amount.error });
+  return z.NEVER;
+});

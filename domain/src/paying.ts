@@ -80,15 +80,42 @@ export function checkBesidePending({ balanceCents, pendingCents }: Ledger, amoun
     : null;
 }
 
+export function closingNotice({ amountCents }: Checkout): string {
+  return `A payment of ${formatMoney(amountCents)} may be on its way. If it doesn't arrive, you can pay by card again in at most ${CHECKOUT_MINUTES} minutes`;
+}
+
 /** An event has one checkout at a time. Asking for the same again resumes it. */
 export function checkBesideCheckout(live: Checkout | null | undefined, offer: Offer): Refusal | null {
   if (!live || !isCheckoutMethod(offer.method)) return null;
-  const amount = formatMoney(live.amountCents);
-  if (live.state === 'closing')
-    return refuse(
-      'checkout_closing',
-      `A payment of ${amount} may be on its way. If it doesn't arrive, you can pay by card again within ${CHECKOUT_MINUTES} minutes`,
-    );
+  if (live.state === 'closing') return refuse('checkout_closing', closingNotice(live));
   const isSame = live.kind === offer.kind && live.amountCents === offer.amountCents;
-  return isSame ? null : refuse('checkout_open', `A checkout for ${amount} is open. Resume or cancel it first`);
+  return isSame
+    ? null
+    : refuse('checkout_open', `A checkout for ${formatMoney(live.amountCents)} is open. Resume or cancel it first`);
+}
+
+export function pendingPayments(payments: Payment[]): Payment[] {
+  return payments.filter((payment) => payment.state === 'pending');
+}
+
+/** The pending payments to withdraw to make room for a new one: the newest first, and a deposit last. */
+export function pendingInTheWay(event: Ledger, payments: Payment[], amountCents: number): Payment[] {
+  const isDeposit = (payment: Payment): number => Number(payment.kind === 'deposit');
+  const candidates = pendingPayments(payments)
+    .reverse()
+    .sort((a, b) => isDeposit(a) - isDeposit(b));
+  const chosen: Payment[] = [];
+  let { pendingCents } = event;
+  for (const payment of candidates) {
+    if (!checkBesidePending({ ...event, pendingCents }, amountCents)) break;
+    chosen.push(payment);
+    pendingCents -= payment.amountCents;
+  }
+  return chosen;
+}
+
+/** Where pending payments cover the whole balance, the client has come to pay the last of them another way. */
+export function suggestedCents(event: Payable, payments: Payment[]): number {
+  const lastPendingCents = pendingPayments(payments).at(-1)?.amountCents ?? 0;
+  return amountDue(event).amountCents || Math.min(event.balanceCents, lastPendingCents);
 }

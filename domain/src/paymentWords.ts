@@ -1,4 +1,4 @@
-import { formatMoney } from './money';
+import { formatDollars, formatMoney } from './money';
 import { METHOD_LABELS, type Payment, type PaymentMethod } from './payments';
 
 /** "by card", "by Zelle", "in cash" */
@@ -14,4 +14,9 @@ export function describePayment({
   method,
 }: Pick<Payment, 'kind' | 'amountCents' | 'method'>): string {
   return `${kind === 'deposit' ? 'Deposit' : 'Payment'} of ${formatMoney(amountCents)} ${paidBy(method)}`;
+}
+
+export function venmoLink(handle: string, amountCents: number, note: string): string {
+  const user = encodeURIComponent(handle.replace(/^@/, ''));
+  return `https://venmo.com/${user}?txn=pay&amount=${formatDollars(amountCents)}&note=${encodeURIComponent(note)}`;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { cents, idField, optionalText } from './fields';
 import { MAX_LENGTH } from './limits';
+import { typedAmount } from './money';
 
 const CHECKOUT_METHODS = ['card', 'square'] as const;
 export const OFF_APP_METHODS = ['venmo', 'zelle', 'cash'] as const;
@@ -9,7 +10,8 @@ export type CheckoutMethod = (typeof CHECKOUT_METHODS)[number];
 export type OffAppMethod = (typeof OFF_APP_METHODS)[number];
 export type PaymentMethod = CheckoutMethod | OffAppMethod;
 export type PaymentKind = 'deposit' | 'balance';
-export type PaymentState = 'pending' | 'confirmed' | 'rejected' | 'refunded';
+const PAYMENT_STATES = ['pending', 'confirmed', 'rejected', 'refunded'] as const;
+export type PaymentState = (typeof PAYMENT_STATES)[number];
 
 export const METHOD_LABELS: Record<PaymentMethod, string> = {
   card: 'Card',
@@ -24,8 +26,6 @@ export const DISPUTE_STATES = ['inquiry', 'dropped', 'open', 'won', 'lost'] as c
 export type DisputeState = (typeof DISPUTE_STATES)[number];
 
 export const CHECKOUT_MINUTES = 30;
-/** The server's page to which hosted checkout leads after a payment. */
-export const CHECKOUT_RETURN_PATH = '/payments/return';
 
 export interface Refund {
   id: string;
@@ -60,6 +60,8 @@ export interface Checkout {
   amountCents: number;
   state: 'open' | 'closing' | 'closed' | 'paid';
   url: string | null;
+  /** Where the hosted page goes after a payment. */
+  returnUrl: string;
   expiresAt: string;
 }
 
@@ -91,7 +93,7 @@ export type NewPayment = z.infer<typeof newPaymentSchema>;
 export const paymentMoveSchema = z.object({
   state: z.enum(['confirmed', 'rejected'], 'State must be confirmed or rejected'),
   /** The state that the user was looking at, so that a stale screen can't undo someone else's decision. */
-  from: z.enum(['pending', 'confirmed', 'rejected'], 'From must be pending, confirmed or rejected').optional(),
+  from: z.enum(PAYMENT_STATES, `From must be one of ${PAYMENT_STATES.join(', ')}`).optional(),
   overbook: z.boolean().optional(),
 });
 export type PaymentMove = z.infer<typeof paymentMoveSchema>;
@@ -102,3 +104,9 @@ export const newRefundSchema = z.object({
   viaSquare: z.boolean().default(false),
 });
 export type NewRefund = z.infer<typeof newRefundSchema>;
+
+// The forms, in which an amount is typed in dollars.
+const typedPayment = newPaymentSchema.pick({ method: true, externalRef: true }).extend({ amount: typedAmount });
+export const paymentFormSchema = typedPayment.extend({ method: z.enum(PAYMENT_METHODS) });
+export const recordFormSchema = typedPayment.extend({ isPromised: z.boolean() });
+export const refundFormSchema = newRefundSchema.pick({ viaSquare: true }).extend({ amount: typedAmount });

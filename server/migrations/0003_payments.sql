@@ -7,8 +7,9 @@ create table checkouts (
   kind text not null check (kind in ('deposit', 'balance')),
   amount_cents int not null check (amount_cents > 0),
   state text not null default 'open' check (state in ('open', 'closing', 'closed', 'paid')),
-  -- Kept because a repeated request to Square must have the same body, also after the event is renamed.
+  -- These two are kept because a repeated request to Square must have the same body.
   title text not null,
+  return_url text not null,
   url text,
   square_link_id text,
   square_order_id text unique,

@@ -14,6 +14,7 @@ export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { Stack, Tabs } from './navigators';
+export { Overlay } from './Overlay';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { RadioRow } from './RadioRow';

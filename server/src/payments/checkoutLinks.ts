@@ -3,13 +3,14 @@ import { announceChange } from '../bookings/lockedEvent';
 import type { Worker } from '../platform/jobs';
 import { transact, type Services } from '../platform/services';
 import { lockCheckout, setCheckoutState } from './checkoutQueries';
-import { gatewayOf, GatewayRefusal } from './gateway';
+import { gatewayOf, GatewayRefusal, type LinkRequest } from './gateway';
 import { closeLinkJob, retireCheckout } from './liveCheckout';
 
 /** Gives the id of a checkout's link. If none is stored, Square makes it, or repeats the answer that we lost. */
 export async function ensureLink(services: Services, id: string): Promise<string> {
-  const stored = await services.db.one<{ id: string; title: string; amountCents: number; linkId: string | null }>(
-    'select id, title, amount_cents as "amountCents", square_link_id as "linkId" from checkouts where id = $1',
+  const stored = await services.db.one<LinkRequest & { linkId: string | null }>(
+    `select id, title, amount_cents as "amountCents", return_url as "returnUrl", square_link_id as "linkId"
+     from checkouts where id = $1`,
     [id],
   );
   if (stored.linkId) return stored.linkId;

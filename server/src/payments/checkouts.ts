@@ -6,7 +6,7 @@ import { conflict, enforce, unavailable } from '../platform/errors';
 import { transact, type Actor, type Services, type UserWork } from '../platform/services';
 import { abandonCheckout, closeLink, ensureLink } from './checkoutLinks';
 import { lockCheckout, readCheckout, setCheckoutState } from './checkoutQueries';
-import { gatewayOf } from './gateway';
+import { gatewayOf, RETURN_PATH } from './gateway';
 import { closeLinkJob, readLiveCheckout, retireCheckout } from './liveCheckout';
 import { admitPayment } from './recordPayment';
 
@@ -25,9 +25,9 @@ async function reserveCheckout(work: UserWork, input: NewCheckout): Promise<stri
   await retireCheckout(work, event.id);
   const title = `${kind === 'deposit' ? 'Deposit' : 'Payment'} for ${event.name}`;
   await work.tx.run(
-    `insert into checkouts (id, event_id, started_by, method, kind, amount_cents, title, created_at, expires_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $8::timestamptz + interval '${CHECKOUT_MINUTES} minutes')`,
-    [id, event.id, work.actor.id, method, kind, amountCents, title, work.now],
+    `insert into checkouts (id, event_id, started_by, method, kind, amount_cents, title, return_url, created_at, expires_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9::timestamptz + interval '${CHECKOUT_MINUTES} minutes')`,
+    [id, event.id, work.actor.id, method, kind, amountCents, title, work.services.publicUrl + RETURN_PATH, work.now],
   );
   announceChange(work, event);
   return id;

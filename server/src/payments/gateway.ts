@@ -2,6 +2,7 @@ import type { DisputeState, Refund } from '@dancecard/domain/payments';
 import { conflict } from '../platform/errors';
 
 export const WEBHOOK_PATH = '/webhooks/square';
+export const RETURN_PATH = '/payments/return';
 
 /** Money that was taken. In every report, ids are Square's own unless they say otherwise. */
 export interface PaymentReport {
@@ -32,16 +33,19 @@ export interface DisputeReport {
 
 export type Report = PaymentReport | RefundReport | DisputeReport;
 
+export interface LinkRequest {
+  id: string;
+  title: string;
+  amountCents: number;
+  returnUrl: string;
+}
+
 /** The request was refused, and so did nothing. After any other failure it may or may not have happened. */
 export class GatewayRefusal extends Error {}
 
 /** A call repeated with the same `id` happens once, and gives the first answer again. */
 export interface PaymentGateway {
-  createLink(checkout: {
-    id: string;
-    title: string;
-    amountCents: number;
-  }): Promise<{ linkId: string; orderId: string; url: string }>;
+  createLink(request: LinkRequest): Promise<{ linkId: string; orderId: string; url: string }>;
   /** Unless it is confirmed, the link may have been paid, or may yet be. */
   closeLink(linkId: string): Promise<{ confirmed: boolean }>;
   refund(refund: { id: string; paymentId: string; amountCents: number }): Promise<RefundReport>;

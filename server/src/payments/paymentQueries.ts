@@ -17,7 +17,7 @@ export const PAYMENT_COLUMNS = `p.id, p.event_id as "eventId", p.method, p.amoun
 
 /** Of `checkouts c`. */
 export const CHECKOUT_COLUMNS = `c.id, c.event_id as "eventId", c.method, c.kind, c.amount_cents as "amountCents", c.state, c.url,
-  iso(c.expires_at) as "expiresAt"`;
+  c.return_url as "returnUrl", iso(c.expires_at) as "expiresAt"`;
 
 export function listPayments(db: Queries, eventId: string): Promise<Payment[]> {
   return db.rows(`select ${PAYMENT_COLUMNS} from payments p where p.event_id = $1 order by p.position`, [eventId]);

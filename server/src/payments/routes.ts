@@ -1,14 +1,8 @@
-import {
-  CHECKOUT_RETURN_PATH,
-  newCheckoutSchema,
-  newPaymentSchema,
-  newRefundSchema,
-  paymentMoveSchema,
-} from '@dancecard/domain/payments';
+import { newCheckoutSchema, newPaymentSchema, newRefundSchema, paymentMoveSchema } from '@dancecard/domain/payments';
 import { conflict } from '../platform/errors';
 import { CREATED, route, type Route } from '../platform/route';
 import { cancelCheckout, startCheckout } from './checkouts';
-import { WEBHOOK_PATH } from './gateway';
+import { RETURN_PATH, WEBHOOK_PATH } from './gateway';
 import { movePayment } from './movePayment';
 import { readRefund } from './paymentQueries';
 import { paymentsCsv } from './paymentsCsv';
@@ -49,7 +43,7 @@ export const paymentRoutes: Route[] = [
     CREATED,
   ),
   route('DELETE /payments/checkout/:id', 'user', ({ services, actor, id }) => cancelCheckout(services, actor, id())),
-  route(`GET ${CHECKOUT_RETURN_PATH}`, 'public', () => returnPage),
+  route(`GET ${RETURN_PATH}`, 'public', () => returnPage),
   route(`POST ${WEBHOOK_PATH}`, 'public', ({ services, request }) => receiveWebhook(services, request), {
     body: 'bytes',
   }),

@@ -1,5 +1,4 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { CHECKOUT_RETURN_PATH } from '@dancecard/domain/payments';
 import { excerpt } from '@dancecard/domain/words';
 import { z } from 'zod';
 import { GatewayRefusal, WEBHOOK_PATH, type PaymentGateway } from '../gateway';
@@ -46,7 +45,7 @@ export function createSquareGateway(settings: SquareSettings): PaymentGateway {
   let isLogEnabled = false;
 
   return {
-    async createLink({ id, title, amountCents }) {
+    async createLink({ id, title, amountCents, returnUrl }) {
       const reply = await call('POST', LINKS, {
         idempotency_key: id,
         quick_pay: {
@@ -55,7 +54,7 @@ export function createSquareGateway(settings: SquareSettings): PaymentGateway {
           location_id: locationId,
         },
         payment_note: NOTE_PREFIX + id,
-        checkout_options: { ...CHECKOUT_OPTIONS, redirect_url: publicUrl + CHECKOUT_RETURN_PATH },
+        checkout_options: { ...CHECKOUT_OPTIONS, redirect_url: returnUrl },
       });
       const link = linkReply.parse(reply).payment_link;
       return { linkId: link.id, orderId: link.order_id, url: link.url };
