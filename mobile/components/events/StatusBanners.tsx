@@ -2,9 +2,9 @@ import type { Role } from '@dancecard/domain/accounts';
 import type { EventDetail } from '@dancecard/domain/events';
 import { formatMoney } from '@dancecard/domain/money';
 import { isOpen, STATUS_LABELS } from '@dancecard/domain/status';
-import { formatDate } from '@dancecard/domain/time';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
+import { DateConflict } from './DateConflict';
 import { STATUS_TONES } from './StatusChip';
 import { UnavailableDate } from './UnavailableDate';
 
@@ -48,20 +48,13 @@ function statusWording(event: EventDetail): Wording {
   }
 }
 
-const CONFLICT: Wording = {
-  client: 'The date filled before your deposit arrived. Your DJ will decide whether it can still go ahead.',
-  provider: 'The date filled before this deposit arrived. Overbook it, move the event or decline.',
-};
-
 export function StatusBanners({ event, role }: { event: EventDetail; role: Role }): ReactNode {
   const { status, refundDueCents } = event;
   const refund = `${formatMoney(refundDueCents)} is due back to ${role === 'client' ? 'you' : 'the client'}.`;
   return (
     <>
       <Banner tone={STATUS_TONES[status]} title={`${STATUS_LABELS[status]}.`} message={statusWording(event)[role]} />
-      {event.dateConflict && (
-        <Banner tone="danger" title={`Date conflict on ${formatDate(event.date, 'short')}.`} message={CONFLICT[role]} />
-      )}
+      <DateConflict event={event} role={role} />
       {isOpen(status) && !event.holdsDate && <UnavailableDate event={event} />}
       {refundDueCents > 0 && <Banner tone="warning" icon="arrow-undo" title="Refund pending" message={`· ${refund}`} />}
     </>
