@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PushListener } from '@/components/notifications/PushListener';
 import { SyncBars } from '@/components/offline/SyncBars';
 import { Stack } from '@/components/ui';
 import { ScreenNoticeContext } from '@/contexts/ScreenNoticeContext';
@@ -28,6 +29,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="outbox" />
         </Stack.Protected>
       </Stack>
+      {isInside && <PushListener />}
     </ScreenNoticeContext>
   );
 }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Device, PushRegistration } from '@/services/device';
 
 const unavailable: PushRegistration = { token: null, reason: 'unavailable' };
@@ -34,6 +34,8 @@ export function createPush(projectId: string | undefined): Device['push'] {
 
   return {
     register: async ({ mayAsk }) => (projectId ? register(projectId, mayAsk).catch(() => unavailable) : unavailable),
+
+    openSettings: () => void Linking.openSettings(),
 
     onOpen(listener) {
       let lastOpened: string | undefined;

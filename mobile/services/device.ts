@@ -59,6 +59,8 @@ export interface Device {
   addToCalendar(entry: CalendarEntry): Promise<void>;
   push: {
     register(options: { mayAsk: boolean }): Promise<PushRegistration>;
+    /** Opens the system's settings, the only place where a denied permission can be given. */
+    openSettings(): void;
     /** Reports each tapped notification's data, including the one that started the app. Returns how to stop. */
     onOpen(listener: (data: unknown) => void): () => void;
   };

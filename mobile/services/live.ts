@@ -1,4 +1,4 @@
-import type { EventsToApp, EventsToServer, Message, NewMessage } from '@dancecard/domain/messages';
+import type { EventsToApp, EventsToServer, Message, NewMessage, ReadMark } from '@dancecard/domain/messages';
 import type { Refusal } from '@dancecard/domain/refusal';
 import { io, type Socket } from 'socket.io-client';
 import { ApiError, noAnswer } from './apiError';
@@ -11,6 +11,8 @@ export interface Live {
   reconnect(): void;
   /** Resolves to null when no acknowledgement comes in time. */
   sendMessage(message: NewMessage): Promise<Message | null>;
+  /** Sends the mark now and after every reconnect, since it may have been lost. Returns how to stop. */
+  markRead(mark: ReadMark): () => void;
   close(): void;
 }
 
@@ -65,6 +67,12 @@ export function createLive(options: { apiUrl: string; token(): string; onUnauthe
       if (reply.error.code !== 'unauthenticated') throw new ApiError(409, reply.error);
       options.onUnauthenticated();
       throw new ApiError(401, reply.error);
+    },
+    markRead(mark) {
+      const send = (): void => void socket.emit('message:read', mark);
+      if (socket.connected) send();
+      socket.on('connect', send);
+      return () => void socket.off('connect', send);
     },
     close() {
       isClosed = true;

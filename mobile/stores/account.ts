@@ -17,6 +17,7 @@ import { outboxShelf } from './outboxShelf';
 import { overlay } from './overlay';
 import { dependsOnBusiness, dependsOnEvent, eventDetail } from './resources';
 import { saveAhead } from './savedAhead';
+import { followThreads } from './threads';
 
 /** All that belongs to one sign-in. Once closed it sends and stores nothing, so late replies reach nobody else. */
 export interface Account {
@@ -74,6 +75,7 @@ export async function openAccount(firstToken: string, options: AccountOptions): 
     newId,
   });
   outbox.onSent((entry, reply) => absorb(cache, entry, reply));
+  followThreads({ live, cache, outbox, role });
 
   async function renewToken(): Promise<void> {
     if (Date.now() - jwtDecode<TokenClaims>(token).iat * 1000 < RENEW_AFTER_MS) return;

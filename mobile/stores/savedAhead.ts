@@ -4,6 +4,7 @@ import { isBooked, isOpen } from '@dancecard/domain/status';
 import { addDays } from '@dancecard/domain/time';
 import type { Cache, Resource } from './cache';
 import { eventDetail, eventList, overview, packages, profile, settings } from './resources';
+import { threadHistory, threadList } from './threads';
 
 const PROVIDER_DAYS_AHEAD = 14;
 
@@ -18,13 +19,22 @@ function neededOffline(cache: Cache, role: Role): Resource<unknown>[] {
       : today && eventList({ from: addDays(today, -1), to: addDays(today, PROVIDER_DAYS_AHEAD) });
   if (!upcoming) return [profile, settings];
   const events = cache.read(upcoming)?.flatMap((page) => page.items) ?? [];
-  const plans = events
+  const ids = events
     .filter(({ status }) => (role === 'client' ? isOpen(status) : isBooked(status)))
-    .map(({ id }) => eventDetail(id));
-  return [profile, settings, packages, overview, upcoming, ...plans];
+    .map(({ id }) => id);
+  return [
+    profile,
+    settings,
+    packages,
+    overview,
+    upcoming,
+    ...ids.map(eventDetail),
+    threadList,
+    ...ids.map(threadHistory),
+  ];
 }
 
-/** Keeps full plans on the phone without their being opened. Returns how to stop. */
+/** Keeps full plans and their newest messages on the phone without their being opened. Returns how to stop. */
 export function saveAhead(cache: Cache, role: Role): () => void {
   const watches = new Map<string, () => void>();
 

@@ -1,6 +1,7 @@
 import type { User } from '@dancecard/domain/accounts';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { NotificationToggle } from '@/components/notifications/NotificationToggle';
 import { QueuedMark } from '@/components/offline/QueuedMark';
 import { Button, DetailRow, SectionTitle, Sheet, TextLink } from '@/components/ui';
 import { Unloaded } from '@/components/Unloaded';
@@ -34,6 +35,7 @@ function ProfileDetails({ user }: { user: User }) {
       <DetailRow label="Name" value={user.displayName} />
       <DetailRow label="Phone" value={user.phone ?? 'Not given'} />
       <DetailRow label="E-mail" value={user.email} />
+      <NotificationToggle />
       <Sheet
         open={isEditing}
         onClose={close}
