@@ -30,6 +30,7 @@ function withoutAccents(text: string): string {
 
 /** Lower-case words without accents or punctuation. Letters of every script survive. */
 export function foldText(text: string): string {
+  if (!/[^a-z0-9 ]| {2}/i.test(text)) return text.toLowerCase().trim();
   const isAscii = !/[^ -~]/.test(text);
   return (isAscii ? text.toLowerCase() : withoutAccents(text))
     .replace(/&|'n'| \+ /g, ' and ')

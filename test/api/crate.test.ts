@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { pathOf, rekordboxXml } from '../support/djLibrary';
 import { fileServer } from '../support/fileServer';
-import { goldenDraft } from '../support/scenarios';
+import { newPlan } from '../support/plans';
 
 const server = fileServer();
 const importTracks = (tracks) => server.dj.ok.put('/library', rekordboxXml(tracks));
@@ -10,16 +10,15 @@ const tune = (title) => ({ title, artist: 'Zydeco Zebras' });
 const september = { title: 'September', artist: 'Earth, Wind & Fire' };
 const remix = { ...september, mix: 'Club Remix', path: '/Music/remix.mp3', plays: 50 };
 
-async function newPlan() {
-  const { id } = await goldenDraft(await server.client(), { endTime: '01:00' });
-  const get = (name) => server.dj.ok.get(`/events/${id}/${name}`);
-  const post = (name, body) => server.dj.ok.post(`/events/${id}/${name}`, body);
+async function newCrate() {
+  const { path, add: post } = await newPlan(await server.client(), { endTime: '01:00' });
+  const get = (name) => server.dj.ok.get(`${path}/${name}`);
   return {
-    id,
+    path,
     get,
     post,
     add: (list, song) => post('songs', { list, title: song.title, artist: song.artist, note: song.note }),
-    choose: (songId, versionId) => server.dj.put(`/events/${id}/crate/${songId}`, { versionId }),
+    choose: (songId, versionId) => server.dj.put(`${path}/crate/${songId}`, { versionId }),
     statuses: async () =>
       (await get('crate')).songs.map(({ title, status, versions }) => [title, status, versions.length]),
     paths: async () => (await get('crate.m3u8')).split('\n').filter((line) => line && !line.startsWith('#')),
@@ -36,7 +35,7 @@ test('each wanted song is found, missing or waits for a choice', async () => {
     { title: '', artist: '', path: '/Music/ABBA - Waterloo.mp3' },
     { ...tune('Streamed'), path: 'soundcloud:tracks:1' },
   ]);
-  const plan = await newPlan();
+  const plan = await newCrate();
   await plan.add('must', september);
   await plan.add('must', { title: 'Halo', artist: 'Beyoncé' });
   await plan.add('must', { title: 'Hello', artist: 'Adele' });
@@ -56,7 +55,7 @@ test('each wanted song is found, missing or waits for a choice', async () => {
 test('the playlist runs timeline, dedications, Must-Play, Love List, with each file once and none banned', async () => {
   const titles = ['Before midnight', 'After midnight', 'Dedicated', 'Must', 'Loved'];
   await importTracks([...titles, 'Banned', 'Unasked'].map(tune));
-  const plan = await newPlan();
+  const plan = await newCrate();
   await plan.add('dnp', tune('Banned'));
   await plan.add('love', { title: 'Banned', artist: '' });
   await plan.add('love', tune('Loved'));
@@ -74,7 +73,7 @@ test('the playlist runs timeline, dedications, Must-Play, Love List, with each f
 
 test('the original is exported until a version is chosen, and the choice outlives a new import', async () => {
   await importTracks([remix, september]);
-  const plan = await newPlan();
+  const plan = await newCrate();
   const { id } = await plan.add('must', september);
   expect(await plan.paths()).toEqual([pathOf(september)]);
   const version = (await plan.get('crate')).songs[0].versions[1];
@@ -87,7 +86,7 @@ test('the original is exported until a version is chosen, and the choice outlive
   expect(await plan.paths()).toEqual([pathOf(september)]);
   expect((await plan.choose(id, version.id)).status).toBe(409);
   expect((await plan.choose(randomUUID(), version.id)).status).toBe(404);
-  await server.dj.ok.delete(`/events/${plan.id}/songs/${id}`);
+  await server.dj.ok.delete(`${plan.path}/songs/${id}`);
   expect(await plan.paths()).toEqual([]);
 });
 
@@ -96,7 +95,7 @@ test('paths are exported exactly, and a line break in a title adds no line', asy
   const broken = { ...tune('One\r\n/other.mp3\u2028two'), path: '/C:/Music/One & Two.mp3' };
   const unwritable = { ...tune('Three'), path: '/Music/a\nb.mp3' };
   await importTracks([decomposed, broken, unwritable]);
-  const plan = await newPlan();
+  const plan = await newCrate();
   for (const song of [decomposed, broken, unwritable]) await plan.add('must', song);
   expect((await plan.get('crate.m3u8')).split(/[\r\n\u2028]/)).toEqual([
     '#EXTM3U',
@@ -111,7 +110,7 @@ test('paths are exported exactly, and a line break in a title adds no line', asy
 test.each(['crate.m3u8', 'crate.csv'])('awkward names survive export as %s and import', async (file) => {
   const songs = [{ title: 'Boom', artist: `Royce Da 5'9"` }, september, { title: 'Płuca', artist: 'Beyoncé' }];
   await importTracks(songs);
-  const plan = await newPlan();
+  const plan = await newCrate();
   for (const song of songs) await plan.add('must', song);
   const { tracks } = await server.dj.ok.post('/playlists/preview', Buffer.from(await plan.get(file)));
   expect(tracks).toMatchObject(songs);
@@ -119,7 +118,7 @@ test.each(['crate.m3u8', 'crate.csv'])('awkward names survive export as %s and i
 
 test('the spreadsheet has every list, no path for a banned song, and no formula', async () => {
   await importTracks([{ ...tune('Waltz'), path: '/w.mp3' }, tune('Banned')]);
-  const plan = await newPlan();
+  const plan = await newCrate();
   const { id: songId } = await plan.add('must', { ...tune('Waltz'), note: 'fade at 2:10' });
   await plan.add('love', { title: '=1+1', artist: '@home' });
   await plan.add('dnp', tune('Banned'));

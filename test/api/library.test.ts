@@ -41,6 +41,8 @@ test("its songs join a client's search, each once and without paths", async () =
     { title: 'september - Remastered 2011', artist: 'Earth Wind and Fire', plays: 500 },
     { title: '봄날', artist: '방탄소년단' },
     { title: '?', artist: '!!!' },
+    { title: '㍿'.repeat(200), artist: 'ﷺ'.repeat(200), path: '/long.mp3' },
+    { title: '|', artist: '' },
   ]);
   const found = await search('qoukka quadrile', client);
   expect(found).toMatchObject([{ ...quokka, durationMs: 200_000 }]);

@@ -1,11 +1,26 @@
-const BATCH_SIZE = 500;
+import { setImmediate } from 'node:timers/promises';
+import type { Transaction } from '../platform/database';
+
+const BATCH_SIZE = 200;
 
 /** Small enough that preparing one doesn't hold up other requests. */
 export function* batchesOf<Item>(items: readonly Item[]): Generator<Item[]> {
   for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);
 }
 
-/** One array per field, as `unnest` takes them. */
-export function columnsOf<Row>(rows: Row[], fields: (keyof Row)[]): unknown[][] {
-  return fields.map((field) => rows.map((row) => row[field]));
+/** `statement` takes one array for each column of the rows. A batch is prepared while PostgreSQL stores the last. */
+export async function insertInBatches<Item>(
+  tx: Transaction,
+  statement: string,
+  items: readonly Item[],
+  rowsOf: (item: Item) => unknown[][],
+): Promise<void> {
+  let storing: Promise<number> | undefined;
+  for (const batch of batchesOf(items)) {
+    const rows = batch.flatMap(rowsOf);
+    const columns = rows[0]?.map((_, column) => rows.map((row) => row[column]));
+    await Promise.all([storing, setImmediate()]);
+    storing = columns && tx.run(statement, columns);
+  }
+  await storing;
 }

@@ -39,7 +39,7 @@ function costAsPhrase(typed: string, song: Candidate): number {
   titles.forEach((title, index) => {
     let cost = phraseCost(typed, title);
     for (const artist of artists) {
-      cost = Math.min(cost, phraseCost(typed, artist + title));
+      if (typed.length > artist.length) cost = Math.min(cost, phraseCost(typed, artist + title));
       for (const link of links) cost = Math.min(cost, phraseCost(typed, title + link + artist));
     }
     best = Math.min(best, cost + (index < titles.length - 1 ? COST.shortenedTitle : 0));

@@ -3,9 +3,8 @@ import type { Queries } from '../platform/database';
 import { findAsTyped, findCorrected } from './candidates';
 import { preferCatalogue, type KnownSong } from './knownSongs';
 import { rank, type Ranked } from './ranking';
-import { searchText } from './searchText';
+import { MAX_TYPED_LENGTH, searchText } from './searchText';
 
-const MAX_TYPED_LENGTH = 120;
 const MAX_RESULTS = 25;
 const CLOSE_ENOUGH = 0.5;
 const MAX_COST_BEHIND_FIRST = 1.5;

@@ -8,6 +8,9 @@ const SPELLED_OUT = new Map([
   ['1000', 'thousand'],
 ]);
 
+/** Of a folded query. */
+export const MAX_TYPED_LENGTH = 120;
+
 /** Words that people add or leave out freely, so a song need not have them. */
 export const FILLERS = new Set(['and', 'n', 'the', 'by', 'feat', 'ft', 'featuring']);
 
@@ -44,6 +47,7 @@ export function searchForms({ title, artist }: SongName): SearchForms {
 /** Every word of a song. The lead artist's name also counts as one word, as in "acdc" and "beegees". */
 export function wordsOfSong({ titleForms, artistForms }: SearchForms): string[] {
   const artists = artistForms.split('|');
-  const words = `${titleForms.split('|').at(-1)} ${artists.at(-1)}`.split(' ').filter(Boolean);
-  return artists[0]!.includes(' ') ? [...words, withoutSpaces(artists[0]!)] : words;
+  const words = `${titleForms.split('|').at(-1)} ${artists.at(-1)}`.split(' ');
+  if (artists[0]!.includes(' ')) words.push(withoutSpaces(artists[0]!));
+  return words.filter(({ length }) => length > 0 && length <= MAX_TYPED_LENGTH);
 }

@@ -2,7 +2,7 @@ import type { Library, LibraryImport } from '@dancecard/domain/library';
 import { MAX_LENGTH } from '@dancecard/domain/limits';
 import { foldText } from '@dancecard/domain/songIdentity';
 import { excerpt } from '@dancecard/domain/words';
-import { batchesOf, columnsOf } from '../catalogue/batches';
+import { insertInBatches } from '../catalogue/batches';
 import { replaceSongs } from '../catalogue/songIndex';
 import { keysOfTitle } from '../catalogue/titles';
 import type { Queries, Transaction } from '../platform/database';
@@ -10,6 +10,10 @@ import { takeLock } from '../platform/sql';
 import type { Track, TrackFile } from '../tracks/readTracks';
 
 const LIBRARY_COLUMNS = 'source, track_count as "trackCount", imported_at as "importedAt"';
+
+const INSERT_FILES = `
+  insert into library_files (path, title, artist, duration_ms, popularity, title_key, base_key)
+  select * from unnest($1::text[], $2::text[], $3::text[], $4::int[], $5::real[], $6::text[], $7::text[])`;
 
 /** Some programs keep a remix's name in a field of its own. */
 function withVersionInTitle(track: Track): Track {
@@ -22,20 +26,13 @@ const hasPlayablePath = ({ path }: Track): boolean => path !== null && !/[\r\n]/
 
 async function replaceFiles(tx: Transaction, tracks: Track[]): Promise<void> {
   await tx.run('delete from library_files');
-  for (const batch of batchesOf(tracks.filter(hasPlayablePath))) {
-    // An untagged "ABBA - Waterloo.mp3" gets a row for each way to read its name.
-    const rows = batch.flatMap((track) =>
-      [track, ...track.otherReadings].map(({ title, artist }) => {
-        const { path, durationMs, popularity } = track;
-        return { path, title, artist, durationMs, popularity: popularity ?? 0, ...keysOfTitle(title) };
-      }),
-    );
-    await tx.run(
-      `insert into library_files (path, title, artist, duration_ms, popularity, title_key, base_key)
-       select * from unnest($1::text[], $2::text[], $3::text[], $4::int[], $5::real[], $6::text[], $7::text[])`,
-      columnsOf(rows, ['path', 'title', 'artist', 'durationMs', 'popularity', 'titleKey', 'baseKey']),
-    );
-  }
+  // An untagged "ABBA - Waterloo.mp3" gets a row for each way to read its name.
+  await insertInBatches(tx, INSERT_FILES, tracks.filter(hasPlayablePath), (track) =>
+    [track, ...track.otherReadings].map(({ title, artist }) => {
+      const { titleKey, baseKey } = keysOfTitle(title);
+      return [track.path, title, artist, track.durationMs, track.popularity ?? 0, titleKey, baseKey];
+    }),
+  );
   await tx.run('analyze library_files (title_key, base_key)');
 }
 

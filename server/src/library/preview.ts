@@ -1,5 +1,4 @@
 import type { PlaylistPreview } from '@dancecard/domain/library';
-import { MAX_COUNT } from '@dancecard/domain/limits';
 import type { SongName } from '@dancecard/domain/songIdentity';
 import { batchesOf } from '../catalogue/batches';
 import { KNOWN_SONG_COLUMNS, preferCatalogue, toCatalogueSong, type KnownSong } from '../catalogue/knownSongs';
@@ -12,6 +11,9 @@ import { matchTypedLine } from './typedMatch';
 type Namesake = KnownSong & KeyedName;
 type Match = KnownSong | undefined;
 
+/** Each costs a search. */
+const MAX_SECOND_LOOKS = 50;
+const SEARCHES_AT_ONCE = 3;
 const KNOWN_SONGS = { columns: KNOWN_SONG_COLUMNS, table: 'known_songs' };
 
 const readingsOf = (track: Track): SongName[] => [track, ...track.otherReadings];
@@ -42,11 +44,12 @@ export async function previewPlaylist({ db, publicUrl }: Services, file: TrackFi
   const matches: Match[] = [];
   for (const batch of batchesOf(file.tracks)) matches.push(...(await matchAsWritten(db, batch, isTyped)));
 
-  // A second look costs a search, so only as many lines get one as a list can hold.
   const unmatched = isTyped ? [...matches.keys()].filter((index) => !matches[index]) : [];
-  for (const index of unmatched.slice(0, MAX_COUNT.songsPerList)) {
-    matches[index] = await matchTypedLine(db, readingsOf(file.tracks[index]!));
+  const queue = unmatched.slice(0, MAX_SECOND_LOOKS).values();
+  async function takeSecondLooks(): Promise<void> {
+    for (const index of queue) matches[index] = await matchTypedLine(db, readingsOf(file.tracks[index]!));
   }
+  await Promise.all(Array.from({ length: SEARCHES_AT_ONCE }, takeSecondLooks));
 
   const tracks = file.tracks.map(({ title, artist, durationMs }, index) => {
     const match = matches[index];
