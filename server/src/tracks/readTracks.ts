@@ -1,19 +1,20 @@
+import type { SkippedRows } from '@dancecard/domain/library';
 import { invalid } from '../platform/errors';
 import { isM3u, readM3u } from './m3u';
 import { readTable } from './table';
 import { findLayout } from './tableLayout';
 import { openText, type TextFile } from './text';
-import { TrackList, type Skipped, type Track } from './trackList';
+import { TrackList, type Track } from './trackList';
 import { readTypedList } from './typedList';
 import { isXml, readXml } from './xml';
 
-export type { Skipped, SkipReason, Track } from './trackList';
+export type { Track } from './trackList';
 
 export interface TrackFile {
   /** What the file turned out to be, such as "rekordbox collection". */
   source: string;
   tracks: Track[];
-  skipped: Skipped;
+  skipped: SkippedRows;
 }
 
 /**

@@ -1,6 +1,6 @@
+import type { SkipReason } from '@dancecard/domain/library';
 import { headerKey, type Column, type Columns } from './headers';
 import { isOtherKind } from './itunes';
-import type { SkipReason } from './trackList';
 
 export type Row = (column: Column) => string;
 

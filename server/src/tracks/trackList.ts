@@ -1,3 +1,4 @@
+import type { SkippedRows, SkipReason } from '@dancecard/domain/library';
 import { MAX_LENGTH } from '@dancecard/domain/limits';
 import type { SongName } from '@dancecard/domain/songIdentity';
 import { countOf, excerpt } from '@dancecard/domain/words';
@@ -16,11 +17,6 @@ export interface Track extends SongName {
   /** Where the file doesn't say which words are the title: what else they could mean, likeliest first. */
   otherReadings: readonly SongName[];
 }
-
-export type SkipReason = 'untitled' | 'notMusic' | 'sample' | 'summaryRow';
-
-/** Only the reasons that occurred. */
-export type Skipped = Partial<Record<SkipReason, number>>;
 
 /** What a format could find out about one of its rows. */
 export type Entry = Partial<Track> & { skip?: SkipReason };
@@ -42,7 +38,7 @@ const tidyName = ({ title, artist }: SongName): SongName => ({ title: tidy(title
 /** Collects entries under the rules that all formats share. */
 export class TrackList {
   tracks: Track[] = [];
-  readonly skipped: Skipped = {};
+  readonly skipped: SkippedRows = {};
   private skippedCount = 0;
 
   constructor(private readonly maxTracks: number) {}
