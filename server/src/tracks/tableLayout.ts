@@ -36,6 +36,11 @@ function linesSplitBy(delimiter: string, firstLines: string[]): Line[] {
   });
 }
 
+function namesTitleAndArtist(text: string): boolean {
+  const lines = DELIMITERS.flatMap((delimiter) => linesSplitBy(delimiter, [text]));
+  return lines.some(({ columns }) => 'title' in columns && 'artist' in columns);
+}
+
 const knownColumns = (line: Line): number => Object.keys(line.columns).length;
 
 /** "Name" is also a song, so a title column alone makes a header only at the top of its table. */
@@ -65,7 +70,9 @@ function layoutOf({ cells, columns, delimiter, text, number }: Line): Layout {
 
 /** How the file's table is laid out, or null where it is not a table. */
 export function findLayout(firstLines: string[]): Layout | null {
-  const splits = DELIMITERS.map((delimiter) => linesSplitBy(delimiter, firstLines));
+  const sureHeader = firstLines.findIndex(namesTitleAndArtist);
+  const candidates = sureHeader < 0 ? firstLines : firstLines.slice(0, sureHeader + 1);
+  const splits = DELIMITERS.map((delimiter) => linesSplitBy(delimiter, candidates));
   const [header] = splits
     .flatMap((lines) => lines.filter(isHeader))
     .sort((one, other) => knownColumns(other) - knownColumns(one) || other.cells.length - one.cells.length);
