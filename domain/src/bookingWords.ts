@@ -5,7 +5,7 @@ import { isCalledOff } from './status';
 import { daysBetween } from './time';
 import { countOf } from './words';
 
-export function countdown(date: string, today: string): string {
+function countdown(date: string, today: string): string {
   const days = daysBetween(today, date);
   const nearby = ['Yesterday', 'Today', 'Tomorrow'][days + 1];
   return nearby ?? (days > 0 ? `In ${countOf(days, 'day')}` : `${countOf(-days, 'day')} ago`);

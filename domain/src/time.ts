@@ -8,6 +8,7 @@ const DATE_STYLES = {
   weekday: 'ddd, MMM D',
   full: 'ddd, MMM D, YYYY',
   long: 'dddd, MMMM D, YYYY',
+  monthAndYear: 'MMMM YYYY',
   month: 'MMM',
   day: 'D',
 } as const;

@@ -28,6 +28,8 @@ export interface ZodForm<Values> {
     name: Key,
   ): { value: Values[Key]; onChange(value: Values[Key]): void; error?: string };
   setValue<Key extends Name<Values>>(name: Key, value: Values[Key]): void;
+  /** Changes several at once, so that they are checked together. */
+  setValues(changes: Partial<Values>): void;
   submit(): Promise<void>;
   reset(values?: Values): void;
 }
@@ -73,6 +75,10 @@ export function useZodForm<Values extends object, Parsed>(options: Options<Value
     error: names.length === 0 ? failure?.message : unplaced === undefined ? undefined : errors[unplaced],
     field: (name) => ({ value: formik.values[name], onChange: (value) => setValue(name, value), error: errors[name] }),
     setValue,
+    setValues(changes) {
+      setFailure(null);
+      void formik.setValues({ ...formik.values, ...changes });
+    },
     async submit() {
       if (inFlight.current) return;
       inFlight.current = true;

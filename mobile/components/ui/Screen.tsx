@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
 import { contentColumn, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
@@ -17,10 +17,15 @@ function Title({ title, subtitle, back, actions, dark }: Props) {
 }
 
 /** A screen whose title and children scroll, 16 apart, inside the margin. */
-export function Screen({ children, ...frame }: Props): ReactNode {
+export function Screen({ children, scrollRef, ...frame }: Props & { scrollRef?: Ref<ScrollView> }): ReactNode {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName={`gap-4 ${body(frame)}`}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={`gap-4 ${body(frame)}`}
+      >
         <Title {...frame} />
         {children}
       </ScrollView>

@@ -6,6 +6,7 @@ import { BookingFilters } from '@/components/bookings/BookingFilters';
 import { BookingRow } from '@/components/bookings/BookingRow';
 import { DeclineSheet } from '@/components/bookings/DeclineSheet';
 import { NoBookings } from '@/components/bookings/NoBookings';
+import { SetupChecklist } from '@/components/business/SetupChecklist';
 import { IconButton, ListScreen, SearchField } from '@/components/ui';
 import { Unloaded } from '@/components/Unloaded';
 import { useBookings, type BookingFilter } from '@/hooks/useBookings';
@@ -55,6 +56,7 @@ export default function BookingsScreen(): ReactNode {
         ListFooterComponent: !bookings.data || bookings.hasMore ? <Unloaded {...bookings} /> : null,
       }}
     >
+      <SetupChecklist />
       <SearchField label="Search bookings" maxLength={MAX_LENGTH.name} value={search} onChange={setSearch} />
       <BookingFilters counts={counts} value={filter} onChange={setFilter} />
       <DeclineSheet {...declining} />
