@@ -39,7 +39,7 @@ export function useSongPrompts(event: EventDetail): SongPrompts {
       const [from, to] = [LIST_LABELS[displaced[0].list], LIST_LABELS[list]];
       const move = await confirm({
         title: `Already on ${from}`,
-        message: `“${song.title}” can’t be on ${to} too. ${loss}`.trim(),
+        message: `“${song.title}” can’t be on both ${from} and ${to}. ${loss}`.trim(),
         confirmLabel: `Move to ${to}`,
         cancelLabel: `Keep on ${from}`,
       });

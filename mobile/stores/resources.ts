@@ -3,6 +3,8 @@ import type { Package, Settings } from '@dancecard/domain/business';
 import type { EventDetail, EventSummary, Overview } from '@dancecard/domain/events';
 import type { Page } from '@dancecard/domain/fields';
 import type { Crate, LibraryStatus } from '@dancecard/domain/library';
+import type { IdeaTag } from '@dancecard/domain/ideas';
+import type { CatalogueSong } from '@dancecard/domain/music';
 import type { EventStatus } from '@dancecard/domain/status';
 import { withQuery, type Api } from '@/services/api';
 import type { Resource } from './cache';
@@ -15,6 +17,7 @@ export const libraryStatus: Resource<LibraryStatus> = { key: '/library' };
 export const overview: Resource<Overview> = { key: '/overview' };
 
 export const eventDetail = (id: string): Resource<EventDetail> => ({ key: `/events/${id}` });
+export const songIdeas = (tag: IdeaTag): Resource<CatalogueSong[]> => ({ key: `/songs/ideas?for=${tag}` });
 export const eventCrate = (id: string): Resource<Crate> => ({ key: `/events/${id}/crate` });
 
 /** With `eventId`, that event's own place doesn't count. */

@@ -30,7 +30,7 @@ test('the plan locks 48 real hours ahead, across the clock change, for the clien
 });
 
 test('the plan of a completed event is read-only for both roles', async () => {
-  const client = await server.client();
-  const { id } = await eventIn('completed', { client, dj: server.dj });
-  for (const user of [client, server.dj]) expect(await tryEveryWrite(user, `/events/${id}`)).toEqual(['409 read_only']);
+  const [client, dj] = await Promise.all([server.client(), server.provider()]);
+  const { id } = await eventIn('completed', { client, dj });
+  for (const user of [client, dj]) expect(await tryEveryWrite(user, `/events/${id}`)).toEqual(['409 read_only']);
 });

@@ -41,7 +41,7 @@ export function CustomSongSheet({
       {...sheet}
       tall
       title="Custom song"
-      subtitle="Any song at all, even your own recording."
+      subtitle="Even your own recording"
       form={form}
       submitLabel={list ? `Add to ${LIST_LABELS[list]}` : 'Use this song'}
     >

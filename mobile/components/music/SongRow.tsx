@@ -21,26 +21,28 @@ export function SongRow({ song, chip, trailing, children, onPress }: Props): Rea
     <RowBody onPress={onPress} className="min-h-[70px] flex-row items-center gap-3 border-b border-hairline py-2.5">
       <SongCover song={song} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View className="max-w-full">
-            <Text weight="medium" numberOfLines={2}>
-              {song.title}
-            </Text>
-            {song.artist !== '' && (
-              <Text variant="detail" tone="muted" numberOfLines={1}>
-                {song.artist}
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <View className="max-w-full">
+              <Text weight="medium" numberOfLines={2}>
+                {song.title}
               </Text>
-            )}
+              {song.artist !== '' && (
+                <Text variant="detail" tone="muted" numberOfLines={1}>
+                  {song.artist}
+                </Text>
+              )}
+            </View>
+            {chip}
           </View>
-          {chip}
+          {song.durationMs ? (
+            <Text variant="detail" tone="muted">
+              {formatSongLength(song.durationMs)}
+            </Text>
+          ) : null}
         </View>
         {children}
       </View>
-      {song.durationMs ? (
-        <Text variant="detail" tone="muted">
-          {formatSongLength(song.durationMs)}
-        </Text>
-      ) : null}
       {trailing}
     </RowBody>
   );

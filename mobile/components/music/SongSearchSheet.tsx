@@ -1,19 +1,20 @@
 import { IDEA_HEADINGS, type IdeaTag } from '@dancecard/domain/ideas';
-import type { CatalogueSong } from '@dancecard/domain/music';
 import { wantedSongs } from '@dancecard/domain/songLists';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Banner, Button, SearchField, Sheet } from '@/components/ui';
+import { Banner, Button, LoadingState, SearchField, Sheet } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
 import { useOnline } from '@/hooks/useOnline';
 import { useResource } from '@/hooks/useResource';
 import { useSimilarSongs } from '@/hooks/useSimilarSongs';
 import { NEEDS_CONNECTION } from '@/services/apiError';
+import { songIdeas } from '@/stores/resources';
 import { CustomSongSheet } from './CustomSongSheet';
 import { SearchResults } from './SearchResults';
 import { SongOffers, type Picking } from './SongOffers';
 
 function Ideas({ tag, ...picking }: Picking & { tag: IdeaTag }) {
-  const { data = [] } = useResource<CatalogueSong[]>({ key: `/songs/ideas?for=${tag}` });
+  const { data, error } = useResource(songIdeas(tag));
+  if (!data) return !error && <LoadingState label="Loading ideas" />;
   return <SongOffers {...picking} heading={IDEA_HEADINGS[tag]} songs={data} first={12} />;
 }
 

@@ -43,7 +43,7 @@ export function SongSheet({ event, item: song, onDelete, ...sheet }: Props): Rea
       title={song.title}
       subtitle={song.artist}
       form={form}
-      submitLabel={list === song.list ? 'Save' : `Move to ${LIST_LABELS[list]}`}
+      submitLabel={list === song.list ? 'Save' : 'Move'}
       onDelete={() => onDelete(song)}
     >
       <ChoiceChips label="List" options={LIST_OPTIONS} {...form.field('list')} />

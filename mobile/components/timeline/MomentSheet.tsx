@@ -2,7 +2,8 @@ import type { EventDetail } from '@dancecard/domain/events';
 import { momentIdeaTag } from '@dancecard/domain/ideas';
 import { MAX_LENGTH } from '@dancecard/domain/limits';
 import { songOf } from '@dancecard/domain/songLists';
-import { formatMomentTime, momentSchema, type TimelineItem } from '@dancecard/domain/timeline';
+import { formatTime } from '@dancecard/domain/time';
+import { isNextDay, momentSchema, type TimelineItem } from '@dancecard/domain/timeline';
 import { describeOverlap } from '@dancecard/domain/timelineOverlaps';
 import { MOMENT_PRESETS, suggestMomentTime, usualMinutes } from '@dancecard/domain/timelinePresets';
 import { useState, type ReactNode } from 'react';
@@ -61,7 +62,8 @@ export function MomentSheet({
         <DateTimeField
           mode="time"
           label="Time"
-          format={(value) => formatMomentTime(value, event)}
+          format={formatTime}
+          hint={isNextDay(time, event) ? 'Next day' : undefined}
           className="flex-1"
           {...form.field('time')}
         />
