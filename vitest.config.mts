@@ -10,7 +10,14 @@ export default defineConfig({
     env: { TZ: 'UTC' },
     projects: [
       { extends: true, test: { name: 'unit', include: ['{domain,server}/src/**/*.test.ts'] } },
-      { extends: true, test: { name: 'api', include: ['test/{api,stores,faults}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: ['test/{api,stores,faults,commands}/**/*.test.ts'],
+          globalSetup: 'test/support/buildServer.ts',
+        },
+      },
       {
         extends: true,
         test: { name: 'browser', include: ['test/browser/**/*.test.ts'], globalSetup: 'test/browser/setup.ts' },

@@ -25,7 +25,8 @@ async function actingAs(work: Work, { email, name, role }: Person, daysAgo: numb
   const { id } = await findOrCreateUser(work.tx, email, now);
   const phone = `(512) 555-01${name.charCodeAt(0)}`;
   await work.tx.run('update users set display_name = $2, role = $3, phone = $4 where id = $1', [id, name, role, phone]);
-  return { ...work, now, actor: { id, role, sessionId: '' } };
+  const services = { ...work.services, today: () => addDays(work.services.today(), -daysAgo) };
+  return { ...work, services, now, actor: { id, role, sessionId: '' } };
 }
 
 function dateIn(today: string, days: number): string {
@@ -66,9 +67,8 @@ async function seedBooking(work: Work, booking: DemoBooking): Promise<void> {
   const today = work.services.today();
   const client = await actingAs(work, booking.client, bookedDaysAgo);
   const provider = await actingAs(work, DJ, bookedDaysAgo - 1);
-  const backThen = { ...client, services: { ...work.services, today: () => addDays(today, -bookedDaysAgo) } };
 
-  const { id } = await createEvent(backThen, {
+  const { id } = await createEvent(client, {
     date: dateIn(today, booking.inDays),
     startTime: '18:00',
     endTime: '23:00',

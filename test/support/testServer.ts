@@ -52,7 +52,7 @@ export async function startTestServer(options = {}) {
       .text.match(/\d{6}/)[0];
 
   async function client({ email = newEmail(), name = 'Maya Ortiz' } = {}) {
-    const user = await signInAt(server.url, email, codeFor);
+    const user = await signInAt(server.url, email, options.codeFor ?? codeFor);
     if (name) await user.ok.patch('/me', { displayName: name });
     return user;
   }
