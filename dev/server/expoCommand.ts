@@ -7,7 +7,7 @@ const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 export function spawnExpo(
   entry: 'dev' | 'mobile',
   words: string[],
-  options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string> },
+  options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string | undefined> },
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI, ...words], {
     ...options,

@@ -42,17 +42,14 @@ await runCommand(async () => {
   });
   await seedIfEmpty(server.services);
 
-  const start = ['start', '--port', String(appPort)];
-  const options = {
+  const expo = isForPhone
+    ? ({ entry: 'mobile', flags: ['--dev-client'], env: { REACT_NATIVE_PACKAGER_HOSTNAME: host } } as const)
+    : // Headless skips the download of a debugger that only phones use.
+      ({ entry: 'dev', flags: ['--web', '--localhost'], env: { EXPO_UNSTABLE_HEADLESS: '1' } } as const);
+  const metro = spawnExpo(expo.entry, ['start', '--port', String(appPort), ...expo.flags], {
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { EXPO_PUBLIC_API_URL: server.url },
-  } satisfies Parameters<typeof spawnExpo>[2];
-  const metro = isForPhone
-    ? spawnExpo('mobile', [...start, '--dev-client'], {
-        ...options,
-        env: { ...options.env, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-      })
-    : spawnExpo('dev', [...start, '--web', '--localhost'], options);
+    env: { ...expo.env, EXPO_PUBLIC_API_URL: server.url },
+  });
   const metroEnded = once(metro, 'exit');
   process.on('exit', () => metro.kill());
   void metroEnded.then(() => process.emit('SIGTERM'));

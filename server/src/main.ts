@@ -9,6 +9,8 @@ import { readSettings, serverSettings } from './platform/settings';
 await runCommand(async () => {
   const settings = readSettings(serverSettings);
   const log = createLog(settings.LOG_LEVEL);
+  // pg-boss's scheduler leaves a query unawaited, which would end the process when the database drops at that moment.
+  process.on('unhandledRejection', (error) => log.error({ err: error }, 'unhandled rejection'));
   const server = await createServer({
     databaseUrl: settings.DATABASE_URL,
     tokenSecret: settings.TOKEN_SECRET,

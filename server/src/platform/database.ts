@@ -37,9 +37,9 @@ function statementName(text: string): string {
   return statementNames.get(text)!;
 }
 
-function queriesOn(connection: pg.Pool | pg.PoolClient): Queries {
+function queriesOn(connection: () => pg.Pool | pg.PoolClient): Queries {
   const query = (text: string, values?: unknown[]): Promise<pg.QueryResult> =>
-    values ? connection.query({ name: statementName(text), text, values }) : connection.query(text);
+    values ? connection().query({ name: statementName(text), text, values }) : connection().query(text);
   return {
     rows: async (text, values) => (await query(text, values)).rows,
     maybeOne: async (text, values) => (await query(text, values)).rows[0],
@@ -56,11 +56,12 @@ function queriesOn(connection: pg.Pool | pg.PoolClient): Queries {
 export function openDatabase(options: { url: string; timeZone: string; log: Pick<Logger, 'warn'> }): Database {
   const pool = new pg.Pool({
     connectionString: options.url,
-    options: `-c TimeZone=${options.timeZone} -c jit=off`,
+    options: `-c TimeZone=${options.timeZone} -c jit=off -c idle_in_transaction_session_timeout=120s`,
     types,
     max: 12,
     pipeline: true,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
   } as pg.PoolConfig);
   pool.on('error', (error) => options.log.warn({ err: error }, 'idle database connection lost'));
@@ -70,10 +71,16 @@ export function openDatabase(options: { url: string; timeZone: string; log: Pick
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
     const effects: (() => unknown)[] = [];
-    const tx: Transaction = { ...queriesOn(client), afterCommit: (effect) => void effects.push(effect) };
+    let isOver = false;
+    // After one branch of a Promise.all has failed, the others must not reach a connection that is someone else's by then.
+    const whileOpen = (): pg.PoolClient => {
+      if (isOver) throw new Error('The transaction is over');
+      return client;
+    };
+    const tx: Transaction = { ...queriesOn(whileOpen), afterCommit: (effect) => void effects.push(effect) };
     let result: Result;
     try {
-      [, result] = await Promise.all([client.query('begin'), work(tx)]);
+      [, result] = await Promise.all([client.query('begin'), work(tx)]).finally(() => (isOver = true));
       const { command } = await client.query('commit');
       if (command !== 'COMMIT') throw new Error('The transaction had failed before its commit');
       client.release();
@@ -88,5 +95,5 @@ export function openDatabase(options: { url: string; timeZone: string; log: Pick
     return result;
   }
 
-  return { ...queriesOn(pool), pool, transaction };
+  return { ...queriesOn(() => pool), pool, transaction };
 }

@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database, Transaction } from './database';
+import { startJobLoop, type JobLoop } from './jobLoop';
 import { takeLock } from './sql';
 
 export interface Job<Data> {
@@ -28,7 +29,6 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-const BATCH_SIZE = 25;
 const RETRIES = { retryLimit: 16, retryDelay: 1, retryBackoff: true };
 
 export function createJobs(databaseUrl: string, db: Database, log: Logger): Jobs {
@@ -41,23 +41,7 @@ export function createJobs(databaseUrl: string, db: Database, log: Logger): Jobs
     deleteAfterHours: 1,
   });
   boss.on('error', (error) => log.warn({ err: error }, 'job queue error'));
-  const workerIds = new Map<string, string>();
-  const wake = (name: string): void => boss.notifyWorker(workerIds.get(name)!);
-
-  async function start<Context>(context: Context, { job: { name }, cron, run }: Worker<Context>): Promise<void> {
-    const runBatch = async (batch: PgBoss.Job<never>[]): Promise<void> => {
-      const runs = batch.map(({ id, data }) =>
-        run(context, data).catch((error: Error) => {
-          log.warn({ err: error, job: name }, 'job failed');
-          return boss.fail(name, id, { message: error.message });
-        }),
-      );
-      await Promise.all(runs);
-      if (batch.length === BATCH_SIZE) wake(name);
-    };
-    workerIds.set(name, await boss.work(name, { batchSize: BATCH_SIZE, pollingIntervalSeconds: 1 }, runBatch));
-    if (cron) await boss.schedule(name, cron);
-  }
+  const loops = new Map<string, JobLoop>();
 
   return {
     async enqueue(tx, { name }, data, options) {
@@ -65,7 +49,7 @@ export function createJobs(databaseUrl: string, db: Database, log: Logger): Jobs
         rows: await tx.rows(text, values),
       });
       await boss.send(name, data, { db: { executeSql }, startAfter: options?.afterSeconds });
-      if (!options) tx.afterCommit(() => wake(name));
+      if (!options) tx.afterCommit(() => loops.get(name)?.wake());
     },
     async work(context, workers) {
       // Creating a queue alters tables, which can deadlock with another server that is doing the same.
@@ -80,8 +64,17 @@ export function createJobs(databaseUrl: string, db: Database, log: Logger): Jobs
           });
         }
       });
-      for (const worker of workers) await start(context, worker);
+      for (const { job, cron, run } of workers) {
+        loops.set(
+          job.name,
+          startJobLoop({ boss, log }, job.name, (data) => run(context, data)),
+        );
+        if (cron) await boss.schedule(job.name, cron);
+      }
     },
-    stop: () => boss.stop({ timeout: 15_000 }),
+    async stop() {
+      await Promise.all([...loops.values()].map((loop) => loop.stop()));
+      await boss.stop({ graceful: false });
+    },
   };
 }
