@@ -1,13 +1,14 @@
+import { readdirSync } from 'node:fs';
 import { goldenDraft } from '../../support/scenarios';
 
 /**
  * One case for each route, from the files in cases/. `allows` names who may call it. `request` prepares a call that
  * succeeds for them, as `{params, query, body, headers}`; `:id` defaults to `event`, a Golden draft owned by `client`.
  */
-export const routeCases = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./cases/*.ts', { eager: true, import: 'default' })),
-);
+export const routeCases = {};
+for (const file of readdirSync(new URL('cases', import.meta.url))) {
+  Object.assign(routeCases, (await import(`./cases/${file.replace('.ts', '')}.ts`)).default);
+}
 
 export async function prepareRequest(signature, people) {
   const event = await goldenDraft(people.client);
