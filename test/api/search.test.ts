@@ -20,6 +20,10 @@ test.each([
   ['bruno mars uptown funk', 'Uptown Funk', 'Mark Ronson'],
   ['mr bright side', 'Mr. Brightside', 'The Killers'],
   ['shook me all night', 'You Shook Me All Night Long', 'AC/DC'],
+  ['never going to give u up', 'Never Gonna Give You Up', 'Rick Astley'],
+  ['dancijng queeb', 'Dancing Queen', 'ABBA'],
+  ['sipwrstition', 'Superstition', 'Stevie Wonder'],
+  ['walk the moon shut u', 'Shut Up and Dance', 'Walk the Moon'],
   ['jackson five abc', 'ABC', 'The Jackson 5'],
   ['CRAZY IN LOVE BEYONCE\u0301', 'Crazy in Love', 'Beyoncé'],
 ])('"%s" finds %s first', async (query, title, artist) => {

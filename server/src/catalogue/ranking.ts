@@ -6,7 +6,8 @@ import { countTypos, typosAllowed } from './typos';
 const COST = {
   shortenedTitle: 0.04,
   artistAlone: 0.15,
-  unfinished: 0.4,
+  unfinished: 0.3,
+  leftToType: 0.19,
   looseWords: 0.5,
   titleLeftOut: 0.45,
   strayWord: 2,
@@ -24,7 +25,7 @@ function phraseCost(typed: string, phrase: string): number {
   const whole = Math.abs(extra) > typosAllowed(typed) ? Infinity : countTypos(typed, phrase);
   if (extra <= 0) return whole;
   const typos = countTypos(typed, phrase.slice(0, typed.length));
-  return Math.min(whole, typos + COST.unfinished * (1 + typos));
+  return Math.min(whole, typos + COST.unfinished * (1 + typos) + (COST.leftToType * extra) / phrase.length);
 }
 
 /** Reads the query, spaces aside, as the title, the artist, or one after the other. */
@@ -36,14 +37,14 @@ function costAsPhrase(typed: string, song: Candidate): number {
     .map(withoutSpaces);
   const links = typed.includes('by') ? ['', 'by'] : [''];
   let best = Math.min(...artists.map((artist) => phraseCost(typed, artist))) + COST.artistAlone;
-  titles.forEach((title, index) => {
+  for (const title of titles) {
     let cost = phraseCost(typed, title);
     for (const artist of artists) {
       if (typed.length > artist.length) cost = Math.min(cost, phraseCost(typed, artist + title));
       for (const link of links) cost = Math.min(cost, phraseCost(typed, title + link + artist));
     }
-    best = Math.min(best, cost + (index < titles.length - 1 ? COST.shortenedTitle : 0));
-  });
+    best = Math.min(best, cost + (title.length < titles.at(-1)!.length - 1 ? COST.shortenedTitle : 0));
+  }
   return best;
 }
 
@@ -73,11 +74,15 @@ function costAsWords(typedWords: string[], song: Candidate): number {
 /** The candidates that the query could mean, likeliest first. */
 export function rank(words: string[], candidates: Candidate[]): Ranked[] {
   const typed = words.join('');
+  const distinctWords = [...new Set(words)];
   const score = ({ song, cost }: Ranked): number => cost + COST.unknownSong * (1 - song.popularity / 100);
   return candidates
     .map((song) => {
       const asPhrase = costAsPhrase(typed, song);
-      return { song, cost: asPhrase <= COST.looseWords ? asPhrase : Math.min(asPhrase, costAsWords(words, song)) };
+      return {
+        song,
+        cost: asPhrase <= COST.looseWords ? asPhrase : Math.min(asPhrase, costAsWords(distinctWords, song)),
+      };
     })
     .filter(({ cost }) => cost < typosAllowed(typed) + 1)
     .sort((a, b) => score(a) - score(b) || (a.song.id < b.song.id ? -1 : 1));

@@ -3,7 +3,7 @@ import type { Queries } from '../platform/database';
 import { findAsTyped, findCorrected } from './candidates';
 import { preferCatalogue, type KnownSong } from './knownSongs';
 import { rank, type Ranked } from './ranking';
-import { MAX_TYPED_LENGTH, searchText } from './searchText';
+import { wordsOfQuery } from './searchText';
 
 const MAX_RESULTS = 25;
 const CLOSE_ENOUGH = 0.5;
@@ -21,9 +21,8 @@ function distinctSongs(ranked: Ranked[]): KnownSong[] {
 
 /** Searches the catalogue and the library. Spelling is corrected only when nothing is close as typed. */
 export async function searchSongs(db: Queries, query: string): Promise<KnownSong[]> {
-  const text = searchText(query).slice(0, MAX_TYPED_LENGTH);
-  if (!text) return [];
-  const words = text.split(' ');
+  const words = wordsOfQuery(query);
+  if (words.length === 0) return [];
   const asTyped = rank(words, await findAsTyped(db, query, words));
   if (asTyped.some(({ cost }) => cost < CLOSE_ENOUGH)) return distinctSongs(asTyped);
   return distinctSongs(rank(words, [...asTyped.map(({ song }) => song), ...(await findCorrected(db, words))]));

@@ -1,26 +1,28 @@
 import { foldText, leadArtistReadings, plainTitle, type SongName } from '@dancecard/domain/songIdentity';
 import { baseTitle } from './titles';
-
-const NUMBERS = 'zero one two three four five six seven eight nine ten'.split(' ');
-const SPELLED_OUT = new Map([
-  ...NUMBERS.map((word, number) => [String(number), word] as const),
-  ['100', 'hundred'],
-  ['1000', 'thousand'],
-]);
+import { inUsualSpelling } from './usualSpelling';
 
 /** Of a folded query. */
-export const MAX_TYPED_LENGTH = 120;
+const MAX_TYPED_LENGTH = 120;
 
 /** Words that people add or leave out freely, so a song need not have them. */
 export const FILLERS = new Set(['and', 'n', 'the', 'by', 'feat', 'ft', 'featuring']);
 
+function asSpelt(text: string): string {
+  const withInitialsJoined = text.replace(/\b([a-z])\.+(?=[a-z]\b)/gi, '$1');
+  return foldText(withInitialsJoined) || text.replace(/[\s|]/g, '');
+}
+
 /** The one fold for index and query: words with single spaces between them. */
 export function searchText(text: string): string {
-  const folded = foldText(text.replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1')); // Y.M.C.A.
-  if (!folded) return text.replace(/[\s|]/g, '');
-  return folded
-    .replace(/([a-z]{2}in)g\b/g, '$1') // Believin'
-    .replace(/\b\d+\b/g, (number) => SPELLED_OUT.get(number) ?? number);
+  return inUsualSpelling(asSpelt(text));
+}
+
+/** A short last word keeps its spelling: the "u" of "shut u" is more likely unfinished than "you". */
+export function wordsOfQuery(query: string): string[] {
+  const text = asSpelt(query).slice(0, MAX_TYPED_LENGTH);
+  const unfinished = /(?:^| )[a-z]{1,3}$/.exec(text)?.index ?? text.length;
+  return (inUsualSpelling(text.slice(0, unfinished)) + text.slice(unfinished)).split(' ').filter(Boolean);
 }
 
 export function withoutSpaces(text: string): string {
@@ -33,8 +35,10 @@ export interface SearchForms {
   artistForms: string;
 }
 
+/** The song's own spelling stays too, since a misspelt or unfinished word isn't respelt in the query. */
 function joinForms(names: string[]): string {
-  return [...new Set([...new Set(names)].map(searchText))].join('|');
+  const forms = [...new Set(names)].map(asSpelt).flatMap((form) => [inUsualSpelling(form), form]);
+  return [...new Set(forms)].join('|');
 }
 
 export function searchForms({ title, artist }: SongName): SearchForms {
@@ -46,8 +50,6 @@ export function searchForms({ title, artist }: SongName): SearchForms {
 
 /** Every word of a song. The lead artist's name also counts as one word, as in "acdc" and "beegees". */
 export function wordsOfSong({ titleForms, artistForms }: SearchForms): string[] {
-  const artists = artistForms.split('|');
-  const words = `${titleForms.split('|').at(-1)} ${artists.at(-1)}`.split(' ');
-  if (artists[0]!.includes(' ')) words.push(withoutSpaces(artists[0]!));
-  return words.filter(({ length }) => length > 0 && length <= MAX_TYPED_LENGTH);
+  const words = `${titleForms} ${artistForms} ${withoutSpaces(artistForms.split('|', 1)[0]!)}`.split(/[ |]/);
+  return [...new Set(words)].filter(({ length }) => length > 0 && length <= MAX_TYPED_LENGTH);
 }

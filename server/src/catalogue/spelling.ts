@@ -1,7 +1,8 @@
 import type { Queries } from '../platform/database';
 import { countTypos, typosAllowed } from './typos';
 
-const KEY_LENGTH = 7;
+const START_LENGTH = 7;
+const END_LENGTH = 4;
 const CORRECTIONS_PER_WORD = 8;
 
 const startOf = (word: string, length: number): string => Array.from(word).slice(0, length).join('');
@@ -11,15 +12,19 @@ function lessOneLetter(text: string): string[] {
   return letters.length < 3 ? [] : letters.map((_, index) => letters.toSpliced(index, 1).join(''));
 }
 
-/** A word's start, whole and with each letter left out in turn. Two words a typo apart share one of these. */
+/**
+ * A word's start, whole and with each letter left out in turn: two words a typo apart share one of these. Its end is a
+ * key too, for when the start holds two typos.
+ */
 export function typoKeys(word: string): string[] {
-  const start = startOf(word, KEY_LENGTH);
-  return [...new Set([start, ...lessOneLetter(start)])];
+  const start = startOf(word, START_LENGTH);
+  const end = word.length > END_LENGTH + 1 ? [`-${Array.from(word).slice(-END_LENGTH).join('')}`] : [];
+  return [...new Set([start, ...lessOneLetter(start), ...end])];
 }
 
 function lookupKeys(word: string): string[] {
   const lessTwoLetters =
-    typosAllowed(word) < 2 ? [] : lessOneLetter(startOf(word, KEY_LENGTH + 1)).flatMap(lessOneLetter);
+    typosAllowed(word) < 2 ? [] : lessOneLetter(startOf(word, START_LENGTH + 1)).flatMap(lessOneLetter);
   return [...new Set([...typoKeys(word), ...lessTwoLetters])];
 }
 

@@ -1,22 +1,19 @@
 import { distance } from 'fastest-levenshtein';
 
-const MAX_SWAP_DISTANCE = 4;
-
-/** How many letters of the longer text the other lacks, in whatever order. */
-function unsharedLetters(one: string, other: string): number {
-  const left = one.split('');
-  for (const letter of other.split('')) {
-    const index = left.indexOf(letter);
-    if (index >= 0) left.splice(index, 1);
-  }
-  return left.length + Math.max(0, other.length - one.length);
-}
+const MAX_EDITS_WITH_SWAPS = 4;
 
 /** Edit distance, except that two swapped letters are one slip and not two. */
 export function countTypos(typed: string, meant: string): number {
   const edits = distance(typed, meant);
-  if (edits < 2 || edits > MAX_SWAP_DISTANCE) return edits;
-  return Math.ceil((edits + unsharedLetters(typed, meant)) / 2);
+  if (edits < 2 || edits > MAX_EDITS_WITH_SWAPS) return edits;
+  let fewest = edits;
+  for (let at = 1; at < typed.length; at++) {
+    const pair = typed[at]! + typed[at - 1]!;
+    if (!meant.includes(pair)) continue;
+    const swapped = typed.slice(0, at - 1) + pair + typed.slice(at + 1);
+    if (distance(swapped, meant) < edits) fewest = Math.min(fewest, 1 + countTypos(swapped, meant));
+  }
+  return fewest;
 }
 
 /** How many typos a text can hold and still be recognised. */
