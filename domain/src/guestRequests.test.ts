@@ -5,6 +5,7 @@ const songs = [
   ['love', 'September', 'Earth, Wind & Fire'],
   ['love', 'Love Shack', "The B-52's"],
   ['love', 'Chicken Fried', 'The Zac Brown Band'],
+  ['love', 'Twist and Shout', 'The Isley Brothers'],
   ['love', 'Something', 'The Beatles'],
   ['love', '夜に駆ける', 'YOASOBI'],
   ['must', 'September', 'Earth, Wind & Fire'],
@@ -18,6 +19,7 @@ const songs = [
   ['dnp', 'Live and Let Die', 'Wings'],
   ['dnp', 'Yellow Submarine', 'The Beatles'],
   ['dnp', 'Anything by Nickelback', ''],
+  ['dnp', 'Shout', ''],
   ['dnp', '!!!', ''],
 ].map(([list, title, artist]) => ({ list, title, artist }));
 
@@ -33,6 +35,7 @@ test.each([
   ['makarana', ['dnp Macarena']],
   ['photograph nickleback', ['dnp Anything by Nickelback']],
   ['!!!', ['dnp !!!']],
+  ['shout isley', ['dnp Shout', 'love Twist and Shout']],
   ['crazy', ['dnp Crazy', 'must Crazy in Love']],
   ['crazy in love', ['must Crazy in Love']],
   ['love', ['must Crazy in Love', 'love Love Shack']],

@@ -53,17 +53,20 @@ export function matchRequest<Song extends SongName & { list: SongList }>(request
   const nameOf = ({ title, artist }: Song): string[] => [...wordsOf(title), ...wordsOf(artist)];
   const gistOfTitle = ({ title }: Song): string[] =>
     without(ASKING_WORD, without(JOINING_WORD, wordsOf(plainTitle(title))));
+  // The request says more than the entry: another artist's cover, or a song under "Anything by Nickelback".
+  const isMentioned = (song: Song): boolean =>
+    gistOfTitle(song).every((word) => typed.some((other) => roughly(word, other) && roughly(other, word)));
+  const bansEveryVersion = (song: Song): boolean => song.list === 'dnp' && song.artist === '' && isMentioned(song);
 
   // The strictest reading that finds anything decides, so a lookalike raises no false alarm.
   const readings: ((song: Song) => boolean)[] = [
     (song) => holds(nameOf(song), typed, exactly),
     (song) => holds(nameOf(song), gist, exactly),
     (song) => holds(nameOf(song), gist, roughly),
-    // The request says more than the entry: another artist's cover, or a song under "Anything by Nickelback".
-    (song) => gistOfTitle(song).every((word) => typed.some((other) => roughly(word, other) && roughly(other, word))),
+    isMentioned,
   ];
   const reading = readings.find((matches) => songs.some(matches));
-  const found = reading ? songs.filter(reading) : [];
+  const found = songs.filter((song) => reading?.(song) || bansEveryVersion(song));
   return ANSWER_ORDER.flatMap((list) => found.filter((song) => song.list === list)).filter(
     (song, _, ordered) => twinsOf(song, ordered)[0] === song,
   );

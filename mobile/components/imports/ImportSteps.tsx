@@ -1,35 +1,35 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import type { PlaylistPreview } from '@dancecard/domain/library';
-import { checkPlanEditable } from '@dancecard/domain/locks';
 import { LIST_LABELS, SONG_LISTS, type SongList } from '@dancecard/domain/music';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Banner, Segments } from '@/components/ui';
-import { useAccount } from '@/contexts/AppContext';
+import { LockNotice } from '@/components/music/LockNotice';
+import { Segments } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNow } from '@/hooks/useNow';
 import { usePastedList } from '@/hooks/usePastedList';
+import { usePlanLock } from '@/hooks/usePlanLock';
+import type { PickedFile } from '@/services/device';
 import { ReviewStep } from './ReviewStep';
 import { SourceStep } from './SourceStep';
 
 const LIST_OPTIONS = SONG_LISTS.map((value) => ({ value, label: LIST_LABELS[value] }));
 
 export function ImportSteps({ event, firstList }: { event: EventDetail; firstList: SongList }): ReactNode {
-  const lock = checkPlanEditable(event, useAccount().role, useNow());
+  const lock = usePlanLock(event);
   const pasted = usePastedList(event.id);
   const [list, setList] = useState(firstList);
-  const [read, setRead] = useState<{ preview: PlaylistPreview; wasPasted: boolean }>();
+  const [read, setRead] = useState<{ preview: PlaylistPreview; source: PickedFile | string }>();
   const allowLeaving = useLeaveGuard(read !== undefined || !pasted.isKept);
 
   function finish(isNoneLeft: boolean) {
-    if (read?.wasPasted && isNoneLeft) pasted.setText('');
+    if (read?.source === pasted.text && isNoneLeft) pasted.setText('');
     allowLeaving();
     router.dismissTo(`/events/${event.id}/music?list=${list}`);
   }
 
   const destination = (
     <>
-      {lock && <Banner tone="warning" icon="lock-closed" message={lock.message} />}
+      {lock && <LockNotice event={event} lock={lock} />}
       <Segments<SongList> label="Add to" options={LIST_OPTIONS} value={list} onChange={setList} />
     </>
   );
@@ -49,7 +49,7 @@ export function ImportSteps({ event, firstList }: { event: EventDetail; firstLis
       event={event}
       pasted={pasted}
       isLocked={lock !== null}
-      onRead={(preview, wasPasted) => setRead({ preview, wasPasted })}
+      onRead={(preview, source) => setRead({ preview, source })}
     >
       {destination}
     </SourceStep>

@@ -77,7 +77,7 @@ export function ReviewStep({ event, list, preview, isLocked, onBack, onAdded, ch
         <Banner
           tone="warning"
           title={`${countOf(overflow, 'song')} won’t fit.`}
-          message={`A list holds ${MAX_COUNT.songsPerList}. Leave some out to make room, or choose another list.`}
+          message={`A list holds ${MAX_COUNT.songsPerList}. Leave one out to pick another.`}
         />
       )}
       {skipped !== '' && <Banner message={skipped} />}

@@ -13,7 +13,7 @@ interface Props {
   event: EventRecord;
   pasted: PastedList;
   isLocked: boolean;
-  onRead(preview: PlaylistPreview, wasPasted: boolean): void;
+  onRead(preview: PlaylistPreview, source: PickedFile | string): void;
   children: ReactNode;
 }
 
@@ -29,7 +29,7 @@ export function SourceStep({ event, pasted, isLocked, onRead, children }: Props)
 
   async function read(content: PickedFile | string | null) {
     const preview = content && (await send(content));
-    if (preview) onRead(preview, typeof content === 'string');
+    if (preview) onRead(preview, content);
   }
 
   return (
@@ -58,8 +58,8 @@ export function SourceStep({ event, pasted, isLocked, onRead, children }: Props)
       {children}
       <Field
         label="Paste your list"
-        hint="One song a line. You’ll check them before anything is added."
-        placeholder={'At Last - Etta James\nABBA - Dancing Queen\nHalo by Beyoncé'}
+        hint="One song a line. You’ll check them next."
+        placeholder={'For example:\nAt Last - Etta James\nABBA - Dancing Queen\nHalo by Beyoncé'}
         multiline
         numberOfLines={7}
         autoCorrect={false}

@@ -7,5 +7,6 @@ import dayjs from 'dayjs';
 export function describeLibrary({ trackCount, importedAt }: Library): string {
   const day = dayjs(importedAt);
   const style = day.isSame(dayjs(), 'year') ? 'short' : 'medium';
-  return `${countOf(trackCount, 'track')} · ${formatDate(day.format('YYYY-MM-DD'), style)}`;
+  const unbrokenDate = formatDate(day.format('YYYY-MM-DD'), style).replace(/ /g, '\u00a0');
+  return `${countOf(trackCount, 'track')} · ${unbrokenDate}`;
 }

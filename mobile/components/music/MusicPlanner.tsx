@@ -3,7 +3,7 @@ import type { EventDetail } from '@dancecard/domain/events';
 import { LIST_IDEA_TAGS } from '@dancecard/domain/ideas';
 import { LIST_LABELS, type Song } from '@dancecard/domain/music';
 import { songOf, songsOn, songUses } from '@dancecard/domain/songLists';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { EmptyState, ListScreen, Segments, Text, TextLink } from '@/components/ui';
 import { useEditor } from '@/hooks/useEditor';
@@ -20,7 +20,9 @@ import { SongSearchSheet } from './SongSearchSheet';
 import { SongSheet } from './SongSheet';
 
 export function MusicPlanner({ event }: { event: EventDetail }): ReactNode {
-  const [segment, setSegment] = useState<Segment>('must');
+  const asked = useLocalSearchParams<{ list?: string }>().list;
+  const segment = SEGMENT_OPTIONS.find(({ value }) => value === asked)?.value ?? 'must';
+  const setSegment = (next: Segment) => router.setParams({ list: next });
   const [isSearching, setIsSearching] = useState(false);
   const lock = usePlanLock(event);
   const songs = useSongActions(event);

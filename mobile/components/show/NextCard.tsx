@@ -1,6 +1,6 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import { describeWait, shiftedTime } from '@dancecard/domain/show';
-import { describeSong } from '@dancecard/domain/songLists';
+import { describeSong, songOf } from '@dancecard/domain/songLists';
 import { formatTime } from '@dancecard/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { Icon, Text } from '@/components/ui';
 import type { Show } from '@/hooks/useShow';
 
 export function NextCard({ event, show: { next, lateMin, clock } }: { event: EventDetail; show: Show }): ReactNode {
-  const song = event.songs.find(({ id }) => id === next?.songId);
+  const song = next && songOf(next, event);
   const wait = next && clock !== null ? ` · ${describeWait(next.time, event, lateMin, clock)}` : '';
   const notes = [next?.notes, song?.note].filter(Boolean).join('\n');
   return (

@@ -1,6 +1,7 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import type { Song } from '@dancecard/domain/music';
 import { shiftedTime } from '@dancecard/domain/show';
+import { songOf } from '@dancecard/domain/songLists';
 import { formatSongLength, formatTime } from '@dancecard/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -26,7 +27,7 @@ function CuedSong({ song }: { song: Song }) {
 
 /** The moment that is on. Before the first, the event itself with its special requirements. */
 export function NowBlock({ event, show: { current, lateMin } }: { event: EventDetail; show: Show }): ReactNode {
-  const song = event.songs.find(({ id }) => id === current?.songId);
+  const song = current && songOf(current, event);
   const title = current?.title ?? event.name;
   const notes = current ? [current.notes, song?.note].filter(Boolean).join('\n') : event.requirements;
   return (

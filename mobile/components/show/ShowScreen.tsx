@@ -1,7 +1,7 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { contentColumn, Icon, ScreenFrame, SearchField, Text, TextLink } from '@/components/ui';
+import { ScrollView, View, type TextInput } from 'react-native';
+import { contentColumn, Icon, IconButton, ScreenFrame, SearchField, Text, TextLink } from '@/components/ui';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useShow } from '@/hooks/useShow';
 import { NextCard } from './NextCard';
@@ -9,6 +9,8 @@ import { NowBlock } from './NowBlock';
 import { RequestAnswers } from './RequestAnswers';
 import { ShiftControl } from './ShiftControl';
 import { ShowControls } from './ShowControls';
+
+const FIELD_HEIGHT = 48;
 
 const savedMark = (
   <View className="shrink flex-row items-center gap-1">
@@ -24,11 +26,14 @@ export function ShowScreen({ event }: { event: EventDetail }): ReactNode {
   const isTyping = useKeyboardShown();
   const [request, setRequest] = useState('');
   const scroller = useRef<ScrollView>(null);
-  const planHeight = useRef(0);
+  const field = useRef<TextInput>(null);
+  const [planHeight, setPlanHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const isFieldOutOfSight = planHeight + FIELD_HEIGHT > bodyHeight;
 
   // On a small phone, or under the keyboard, the answer would be out of sight.
   function revealAnswer() {
-    if (request !== '') scroller.current?.scrollTo({ y: planHeight.current, animated: false });
+    if (isTyping || request !== '') scroller.current?.scrollTo({ y: planHeight, animated: false });
   }
 
   function step(by: 1 | -1) {
@@ -42,7 +47,14 @@ export function ShowScreen({ event }: { event: EventDetail }): ReactNode {
       dark
       close
       back={`/events/${event.id}`}
-      actions={savedMark}
+      actions={
+        <>
+          {savedMark}
+          {isFieldOutOfSight && (
+            <IconButton icon="search" label="Type a request" variant="show" onPress={() => field.current?.focus()} />
+          )}
+        </>
+      }
       footer={!isTyping && <ShowControls event={event} show={show} onStep={step} />}
     >
       <ScrollView
@@ -50,15 +62,18 @@ export function ShowScreen({ event }: { event: EventDetail }): ReactNode {
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={`grow px-6 ${contentColumn}`}
-        onLayout={revealAnswer}
+        onLayout={({ nativeEvent }) => {
+          setBodyHeight(nativeEvent.layout.height);
+          revealAnswer();
+        }}
         onContentSizeChange={revealAnswer}
       >
-        <View className="gap-5 pb-5" onLayout={({ nativeEvent }) => (planHeight.current = nativeEvent.layout.height)}>
+        <View className="gap-5 pb-5" onLayout={({ nativeEvent }) => setPlanHeight(nativeEvent.layout.height)}>
           <NowBlock event={event} show={show} />
           <NextCard event={event} show={show} />
           <ShiftControl lateMin={show.lateMin} onShift={show.shift} />
         </View>
-        <SearchField dark label="Check a guest’s request" selectTextOnFocus value={request} onChange={setRequest} />
+        <SearchField dark label="Check a guest’s request" ref={field} value={request} onChange={setRequest} />
         {request.trim() === '' ? (
           <View className="min-h-14 flex-row items-center gap-3">
             <Text variant="detail" tone="inverseMuted" className="flex-1">

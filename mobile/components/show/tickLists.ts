@@ -1,6 +1,6 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import { LIST_LABELS } from '@dancecard/domain/music';
-import { describeSong, songsOn, songUses } from '@dancecard/domain/songLists';
+import { describeSong, songOf, songsOn, songUses } from '@dancecard/domain/songLists';
 
 export interface Tickable {
   id: string;
@@ -24,7 +24,7 @@ function mustPlays(event: EventDetail): Tickable[] {
 
 function dedications(event: EventDetail): Tickable[] {
   return event.dedications.map(({ id, songId, fromName, toName, message }) => {
-    const song = event.songs.find((candidate) => candidate.id === songId);
+    const song = songOf({ songId }, event);
     return { id, title: `For ${toName}`, detail: `From ${fromName}`, cue: song && describeSong(song), note: message };
   });
 }
