@@ -24,6 +24,7 @@ test.each([
   ['dancijng queeb', 'Dancing Queen', 'ABBA'],
   ['sipwrstition', 'Superstition', 'Stevie Wonder'],
   ['walk the moon shut u', 'Shut Up and Dance', 'Walk the Moon'],
+  ['leonard skinner sweet home alabama', 'Sweet Home Alabama', 'Lynyrd Skynyrd'],
   ['jackson five abc', 'ABC', 'The Jackson 5'],
   ['CRAZY IN LOVE BEYONCE\u0301', 'Crazy in Love', 'Beyoncé'],
 ])('"%s" finds %s first', async (query, title, artist) => {

@@ -11,8 +11,10 @@ const COST = {
   looseWords: 0.5,
   titleLeftOut: 0.45,
   strayWord: 2,
-  unknownSong: 1.2,
+  wrongArtist: 2.9,
+  obscurity: 1.2,
 };
+const DISTINCTIVE_TITLE_LENGTH = 10;
 
 export interface Ranked {
   song: Candidate;
@@ -38,7 +40,8 @@ function costAsPhrase(typed: string, song: Candidate): number {
   const links = typed.includes('by') ? ['', 'by'] : [''];
   let best = Math.min(...artists.map((artist) => phraseCost(typed, artist))) + COST.artistAlone;
   for (const title of titles) {
-    let cost = phraseCost(typed, title);
+    const isNamed = title.length >= DISTINCTIVE_TITLE_LENGTH && (typed.startsWith(title) || typed.endsWith(title));
+    let cost = Math.min(phraseCost(typed, title), isNamed ? COST.wrongArtist : Infinity);
     for (const artist of artists) {
       if (typed.length > artist.length) cost = Math.min(cost, phraseCost(typed, artist + title));
       for (const link of links) cost = Math.min(cost, phraseCost(typed, title + link + artist));
@@ -75,7 +78,7 @@ function costAsWords(typedWords: string[], song: Candidate): number {
 export function rank(words: string[], candidates: Candidate[]): Ranked[] {
   const typed = words.join('');
   const distinctWords = [...new Set(words)];
-  const score = ({ song, cost }: Ranked): number => cost + COST.unknownSong * (1 - song.popularity / 100);
+  const score = ({ song, cost }: Ranked): number => cost + COST.obscurity * (1 - song.popularity / 100);
   return candidates
     .map((song) => {
       const asPhrase = costAsPhrase(typed, song);
