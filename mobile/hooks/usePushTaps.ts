@@ -1,5 +1,5 @@
 import { pushTargetSchema } from '@dancecard/domain/notifications';
-import { router, useSegments, type Href } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '@/contexts/AppContext';
 import { useDevice } from '@/contexts/DeviceContext';
@@ -18,7 +18,7 @@ export function usePushTaps(): void {
       const target = pushTargetSchema.safeParse(data).data;
       if (target?.userId !== userId) return;
       const { eventId, screen } = target;
-      router.navigate((screen === 'event' ? `/events/${eventId}` : `/events/${eventId}/${screen}`) as Href);
+      router.navigate(screen === 'event' ? `/events/${eventId}` : `/events/${eventId}/${screen}`);
     });
   }, [push, userId, hasArrived]);
 }

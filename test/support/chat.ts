@@ -21,13 +21,14 @@ export async function storedMessages(user, event) {
   return (await user.ok.get(`/events/${event.id}/messages?limit=200`)).items.reverse();
 }
 
-/** Fills an empty thread with "Message 1", "Message 2"… from alternating sides, ten minutes apart and all read. */
+/** Adds "Message 1", "Message 2"… from alternating sides, ten minutes apart, read and unannounced. */
 export function fillThread(server, event, dj, count) {
   return server.services.db.run(
     `insert into messages (event_id, position, sender_id, sender_role, client_id, body, sent_at, read_at)
      select $1, n, (array[$2, $3]::uuid[])[n % 2 + 1], (array['client', 'provider'])[n % 2 + 1], gen_random_uuid(),
-       'Message ' || n, now() - ($4 - n) * interval '10 minutes', now()
-     from generate_series(1, $4) n`,
+       'Message ' || n, now() - ($4 - step) * interval '10 minutes', now()
+     from generate_series(1, $4) step,
+       lateral (select step + coalesce((select last_position from threads where event_id = $1), 0) as n) next`,
     [event.id, event.clientId, dj.id, count],
   );
 }

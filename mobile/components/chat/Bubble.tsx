@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { TextTone } from '@/constants/theme';
 import type { ThreadLine } from '@/stores/threadLines';
+import { splitLinks } from '@/utils/links';
 import { timeLabel } from '@/utils/messageTimes';
+import { toast } from '@/utils/toast';
 import { RetryMark } from './RetryMark';
 
 interface Look {
@@ -29,6 +31,15 @@ const STATUSES: Record<ThreadLine['status'], [Look, (time: string) => string]> =
   read: [ours, (time) => `${time} · Read`],
 };
 
+function WebLink({ url, tone }: { url: string; tone: TextTone }) {
+  const open = () => Linking.openURL(url).catch(() => toast.error('Couldn’t open that link.'));
+  return (
+    <Text role="link" tone={tone} onPress={open} className="underline">
+      {url}
+    </Text>
+  );
+}
+
 interface Props extends Omit<ThreadLine, 'key'> {
   /** Set on the first message of a day. */
   divider?: string;
@@ -45,7 +56,9 @@ export const Bubble = memo(function Bubble({ clientId, body, at, status, failure
       )}
       <View accessible className={`max-w-[82%] gap-0.5 rounded-2xl border px-3.5 py-2 ${look.shape}`}>
         <Text selectable tone={look.text}>
-          {body}
+          {splitLinks(body).map(({ text, isLink }, index) =>
+            isLink ? <WebLink key={index} url={text} tone={look.text} /> : text,
+          )}
         </Text>
         <View className="flex-row items-center gap-1">
           {status === 'queued' && <Icon name="time-outline" size={12} tone={look.caption} />}

@@ -15,7 +15,7 @@ const MAX_DRAFT_LENGTH = MAX_LENGTH.message * 25;
 
 // A phone's input grows with its text by itself.
 const growsWithText = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
-const inputStyle = [{ minHeight: 44, maxHeight: 132, paddingHorizontal: 18, paddingVertical: 12 }, growsWithText];
+const inputStyle = [{ minHeight: 44, maxHeight: 124, paddingHorizontal: 18, paddingVertical: 12 }, growsWithText];
 
 export function Composer({ eventId, onSend }: { eventId: string; onSend(): void }): ReactNode {
   const { outbox } = useAccount();
@@ -49,7 +49,9 @@ export function Composer({ eventId, onSend }: { eventId: string; onSend(): void 
         </View>
       )}
       <View className="flex-row items-end gap-3">
-        <View className={`flex-1 rounded-3xl border bg-quiet ${isFocused ? 'border-line-strong' : 'border-quiet'}`}>
+        <View
+          className={`flex-1 overflow-hidden rounded-3xl border bg-quiet ${isFocused ? 'border-line-strong' : 'border-quiet'}`}
+        >
           <Input
             multiline
             aria-label="Message"

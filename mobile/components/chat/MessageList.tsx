@@ -58,7 +58,7 @@ export function MessageList({ eventId, thread, ref }: Props): ReactNode {
   }
 
   return (
-    <>
+    <View className="flex-1 bg-canvas">
       <FlatList
         ref={list}
         inverted
@@ -87,6 +87,6 @@ export function MessageList({ eventId, thread, ref }: Props): ReactNode {
           <Badge count={thread.unreadCount} className="absolute -right-1 -top-1" />
         </View>
       )}
-    </>
+    </View>
   );
 }

@@ -20,9 +20,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, today }: { thread: Th
       onPress={() => router.push(`/events/${eventId}/chat`)}
       className="flex-row items-center gap-3 border-b border-hairline py-3.5"
     >
-      <View className="overflow-hidden rounded-full">
-        <SongCover song={{ title: eventName }} />
-      </View>
+      <SongCover song={{ title: eventName }} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <Text weight={unreadCount > 0 ? 'semibold' : 'medium'} numberOfLines={1} className="flex-1">

@@ -1,5 +1,5 @@
 import { countOf } from '@dancecard/domain/words';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState, ListScreen } from '@/components/ui';
 import { Unloaded } from '@/components/Unloaded';
@@ -15,7 +15,7 @@ import { ThreadRow } from './ThreadRow';
 const WHEN_EMPTY = {
   client: {
     message: 'Each event you plan gets its own conversation with your DJ.',
-    action: { label: 'Plan an event', onPress: () => router.push('/events/new' as Href) },
+    action: { label: 'Plan an event', onPress: () => router.push('/events/new') },
   },
   provider: { message: 'Clients’ messages arrive here. To write first, open their booking.' },
 };

@@ -32,6 +32,7 @@ export function NotificationToggle(): ReactNode {
       />
       {user.notificationsEnabled && obstacle === 'not-asked' && (
         <Banner
+          icon={null}
           message="This phone needs your permission to show them."
           action={{ label: 'Allow', onPress: askPermission }}
         />
@@ -39,6 +40,7 @@ export function NotificationToggle(): ReactNode {
       {user.notificationsEnabled && obstacle === 'denied' && (
         <Banner
           tone="warning"
+          icon={null}
           message="This phone blocks them, so you’ll only see badges."
           action={{ label: 'Open settings', onPress: device.push.openSettings }}
         />

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { Conversation } from '@/components/chat/Conversation';
 import { Screen } from '@/components/ui';
 import { Unloaded } from '@/components/Unloaded';
-import { useEvent } from '@/hooks/useEvent';
+import { useThreadSubject } from '@/hooks/useThreadSubject';
 
 export default function ChatScreen(): ReactNode {
-  const event = useEvent();
-  if (event.data) return <Conversation key={event.id} event={event.data} />;
+  const subject = useThreadSubject();
+  if (subject.data) return <Conversation key={subject.data.eventId} subject={subject.data} />;
   return (
     <Screen back>
-      <Unloaded {...event} />
+      <Unloaded {...subject} />
     </Screen>
   );
 }
