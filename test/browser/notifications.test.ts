@@ -3,6 +3,7 @@ import { newThread, say } from '../support/chat';
 import { chatPath, send, setVisibility } from '../support/chatScreen';
 import { fileBrowser } from '../support/fileBrowser';
 import { fileServer } from '../support/fileServer';
+import { goldenDraft } from '../support/scenarios';
 
 const server = fileServer();
 const openApp = fileBrowser(server);
@@ -61,7 +62,7 @@ test.each([
 
 test('a push for an earlier user of the phone, or a malformed one, opens nothing', async () => {
   const { client, event } = await newThread(server);
-  const booth = await openApp(server.dj, '/messages');
+  const booth = await openApp(server.dj);
   await isRegistered(server.dj);
   const target = { userId: server.dj.id, eventId: event.id, screen: 'chat' };
   for (const data of [{ ...target, userId: client.id, screen: 'event' }, { ...target, screen: 'edit' }, 'text', target])
@@ -69,7 +70,7 @@ test('a push for an earlier user of the phone, or a malformed one, opens nothing
 
   await booth.field('Message').waitFor();
   await booth.tap('Back');
-  await expect.poll(() => new URL(booth.page.url()).pathname).toBe('/messages');
+  await expect.poll(() => new URL(booth.page.url()).pathname).toBe('/bookings');
 });
 
 test('permission is asked after a first message, and not at the start', async () => {
@@ -81,6 +82,16 @@ test('permission is asked after a first message, and not at the start', async ()
   expect(await tokenOf(client)).toBeNull();
 
   await send(phone, 'Hello');
+  await isRegistered(client);
+});
+
+test('permission is asked once an event is booked', async () => {
+  const client = await server.client();
+  const { id } = await goldenDraft(client);
+  const phone = await openApp(client, `/events/${id}`);
+  await withdrawPermission(phone, client, 'not-asked');
+
+  await client.ok.post('/payments', { eventId: id, method: 'zelle', kind: 'deposit', amountCents: 30000 });
   await isRegistered(client);
 });
 

@@ -51,3 +51,17 @@ test('read marks, changes and signing out reach a socket on the other process', 
   const [[reason]] = await Promise.all([once(phone, 'disconnect'), client.ok.post('/auth/signout')]);
   expect(reason).toBe('io server disconnect');
 });
+
+test('a process that lost its line to the others makes its apps reconnect, and then hears again', async () => {
+  const { client, event } = await newThread(server);
+  const sockets = [await socketOnSecond(client), await server.dj.socket()];
+  const cuts = Promise.all(sockets.map((socket) => once(socket, 'disconnect')));
+  await server.services.db.run(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN %'",
+  );
+  expect((await cuts).map(([reason]) => reason)).toEqual(['transport close', 'transport close']);
+
+  const phone = await socketOnSecond(client);
+  const { message } = await say(await server.dj.socket(), event, 'Back again');
+  await expect.poll(() => heard(phone)).toEqual([message]);
+});
