@@ -1,6 +1,7 @@
 import { createServer } from './createServer';
 import { createExpoPush } from './notifications/expoPush';
 import { createSmtpMailer } from './notifications/mailer';
+import { WEBHOOK_PATH } from './payments/gateway';
 import { createSquareGateway } from './payments/square/gateway';
 import { onShutdown, runCommand } from './platform/command';
 import { createLog } from './platform/logging';
@@ -25,7 +26,7 @@ await runCommand(async () => {
           accessToken: settings.SQUARE_ACCESS_TOKEN!,
           locationId: settings.SQUARE_LOCATION_ID!,
           webhookKey: settings.SQUARE_WEBHOOK_KEY!,
-          publicUrl: settings.PUBLIC_URL,
+          webhookUrl: settings.PUBLIC_URL + WEBHOOK_PATH,
         })
       : undefined,
     clock: () => new Date(),

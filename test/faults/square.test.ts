@@ -43,6 +43,17 @@ describe('making a link', () => {
     await expect.poll(() => linksOf(event)).toMatchObject([{ state: 'cancelled' }]);
   });
 
+  test('a checkout whose server died before storing the link resumes with that same link', async () => {
+    const { client, event } = await namedDraft();
+    const { id, url } = await client.ok.post('/payments/checkout', deposit(event));
+    await server.services.db.run(
+      'update checkouts set url = null, square_link_id = null, square_order_id = null where id = $1',
+      [id],
+    );
+    expect(await client.ok.post('/payments/checkout', deposit(event))).toMatchObject({ id, url });
+    expect(linksOf(event)).toHaveLength(1);
+  });
+
   test('money for a link that we never stored is recorded', async () => {
     const { client, event, read } = await namedDraft();
     server.square.faults.set('createLink', 'lose-reply');

@@ -1,4 +1,3 @@
-import type { EventDetail } from '@dancecard/domain/events';
 import { amountDue, checkPayable, takesDate } from '@dancecard/domain/paying';
 import { isCheckoutMethod, OFF_APP_METHODS, PAYMENT_METHODS } from '@dancecard/domain/payments';
 import { router, usePathname } from 'expo-router';
@@ -12,17 +11,10 @@ import { settings } from '@/stores/resources';
 import { eventHref } from '@/utils/eventHref';
 import { haptics } from '@/utils/haptics';
 import { HostedCheckout } from './HostedCheckout';
+import type { PaySheetProps } from './paySheetProps';
 import { choosingStep, confirmingStep, nothingDueStep, resumingStep, sendingStep, type PayStep } from './paySteps';
 
-export function ClientPaySheet({
-  event,
-  open,
-  onClose,
-}: {
-  event: EventDetail;
-  open: boolean;
-  onClose(): void;
-}): ReactNode {
+export function ClientPaySheet({ event, open, onClose }: PaySheetProps): ReactNode {
   const business = useResource(settings).data;
   const isOnPayments = usePathname() === eventHref(event.id, 'payments');
   const isDateTaken = useDateFree(event.date, event.id) === false && takesDate(event, amountDue(event).kind);

@@ -1,6 +1,6 @@
 import type { Checkout } from '@dancecard/domain/payments';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, Overlay, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
@@ -26,9 +26,12 @@ export function HostedCheckout({ checkout, flow }: { checkout: Checkout; flow: C
           </Text>
           <Button label="Cancel" variant="plain" size="small" loading={flow.isCancelling} onPress={cancel} />
         </View>
-        {checkout.url !== null && (
-          <CheckoutBrowser url={checkout.url} returnUrl={checkout.returnUrl} onReturn={flow.finish} />
-        )}
+        {/* On iOS the web view makes room for the keyboard by itself. */}
+        <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={{ flex: 1 }}>
+          {checkout.url !== null && (
+            <CheckoutBrowser url={checkout.url} returnUrl={checkout.returnUrl} onReturn={flow.finish} />
+          )}
+        </KeyboardAvoidingView>
       </View>
     </Overlay>
   );

@@ -1,4 +1,3 @@
-import type { EventDetail } from '@dancecard/domain/events';
 import { formatDollars, formatMoney } from '@dancecard/domain/money';
 import { amountDue, checkWithinBalance } from '@dancecard/domain/paying';
 import { METHOD_LABELS, OFF_APP_METHODS, recordFormSchema, type OffAppMethod } from '@dancecard/domain/payments';
@@ -11,19 +10,12 @@ import { usePayments } from '@/hooks/usePayments';
 import { useZodForm } from '@/hooks/useZodForm';
 import { toast } from '@/utils/toast';
 import { AmountField } from './AmountField';
+import type { PaySheetProps } from './paySheetProps';
 import { SubmitMoney } from './SubmitMoney';
 
 const METHODS = OFF_APP_METHODS.map((value) => ({ value, label: METHOD_LABELS[value] }));
 
-export function RecordPaymentSheet({
-  event,
-  open,
-  onClose,
-}: {
-  event: EventDetail;
-  open: boolean;
-  onClose(): void;
-}): ReactNode {
+export function RecordPaymentSheet({ event, open, onClose }: PaySheetProps): ReactNode {
   const { kind, amountCents: dueCents } = amountDue(event);
   const { write } = usePayments(event.id);
   const withOverbooking = useOverbook();

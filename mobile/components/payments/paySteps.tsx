@@ -27,7 +27,7 @@ export interface PayStep {
 
 function Figure({ cents, note }: { cents: number; note?: string }) {
   return (
-    <View className="-mt-4">
+    <View className="pointer-events-none -mt-4">
       <Text variant="display">{formatMoney(cents)}</Text>
       {Boolean(note) && (
         <Text variant="detail" tone="muted">
@@ -106,7 +106,7 @@ export function resumingStep(checkout: Checkout, flow: CheckoutFlow): PayStep {
     header: <Figure cents={checkout.amountCents} />,
     children: (
       <Text tone="muted">
-        It stays open{holds} until {dayjs(checkout.expiresAt).format('h:mm A')}. Cancel it to pay another way.
+        It stays open{holds} until {dayjs(checkout.expiresAt).format('h:mm\u00a0A')}. Cancel it to pay another way.
       </Text>
     ),
     footer: (

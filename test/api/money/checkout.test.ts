@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
+import { RAISED_LIMITS } from '../../../dev/server/standInServer';
 import { balance, deposit, moneyServer, outcome } from '../../support/money';
 import { freshDate, goldenDraft, packageOf } from '../../support/scenarios';
 import { startTestServer } from '../../support/testServer';
 
-const server = moneyServer();
+const server = moneyServer({ limits: { ...RAISED_LIMITS, checkouts: undefined } });
 
 async function inCheckout(fields) {
   const booking = await server.draft(fields);
@@ -56,6 +57,14 @@ test('the same checkout asked for five times at once is one link, and another am
   const replies = await Promise.all(Array.from({ length: 5 }, () => start(100)));
   expect(new Set(replies.map(({ body }) => body.url))).toEqual(new Set([server.square.seller.links.at(-1).url]));
   expect(outcome(await start(200))).toBe('409 checkout_open');
+});
+
+test('a client starts at most twenty checkouts an hour', async () => {
+  const { client, event } = await server.draft();
+  const replies = await Promise.all(
+    Array.from({ length: 21 }, () => client.post('/payments/checkout', deposit(event))),
+  );
+  expect(replies.map(outcome).sort()).toEqual([...Array(20).fill('201'), '429 rate_limited']);
 });
 
 test('cancelling leaves no Payment, frees the date and closes the link', async () => {

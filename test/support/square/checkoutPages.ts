@@ -53,7 +53,7 @@ export function checkoutPages(seller: Seller): Router {
     .Router()
     .get('/:id', ({ params }, response) => void response.send(checkoutPage(seller.link(params.id))))
     .post('/:id/cancel', (_request, response) => {
-      response.send(notice('Payment cancelled', 'Nothing was charged. Close this page to go back.'));
+      response.send(notice('Payment cancelled', 'Nothing was charged. Leave the checkout to go back to the app.'));
     })
     .post('/:id/pay', ({ params }, response) => {
       const link = seller.link(params.id);

@@ -41,7 +41,7 @@ export async function startSquareStandIn({ host, publicUrl, clock }: SquareOptio
   app.use('/v2', squareApi(seller, events, faults)).use('/checkout', checkoutPages(seller));
 
   return {
-    settings: { apiUrl, accessToken: ACCESS_TOKEN, locationId: LOCATION_ID, webhookKey: WEBHOOK_KEY, publicUrl },
+    settings: { apiUrl, accessToken: ACCESS_TOKEN, locationId: LOCATION_ID, webhookKey: WEBHOOK_KEY, webhookUrl },
     seller,
     events,
     faults,

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { excerpt } from '@dancecard/domain/words';
 import { z } from 'zod';
-import { GatewayRefusal, WEBHOOK_PATH, type PaymentGateway } from '../gateway';
+import { GatewayRefusal, type PaymentGateway } from '../gateway';
 import { createSquareClient } from './client';
 import { EVENT_TYPES, NOTE_PREFIX, readEvent, refundSchema } from './reports';
 
@@ -10,7 +10,8 @@ export interface SquareSettings {
   accessToken: string;
   locationId: string;
   webhookKey: string;
-  publicUrl: string;
+  /** As registered with Square, which signs it along with each event. */
+  webhookUrl: string;
 }
 
 const LINKS = '/v2/online-checkout/payment-links';
@@ -40,7 +41,7 @@ const eventsReply = z.object({ events: z.array(z.unknown()).default([]), cursor:
 const dollars = (amount: number): object => ({ amount, currency: 'USD' });
 
 export function createSquareGateway(settings: SquareSettings): PaymentGateway {
-  const { locationId, webhookKey, publicUrl } = settings;
+  const { locationId, webhookKey, webhookUrl } = settings;
   const call = createSquareClient(settings);
   let isLogEnabled = false;
 
@@ -76,9 +77,7 @@ export function createSquareGateway(settings: SquareSettings): PaymentGateway {
     },
 
     isSigned(body, signature) {
-      const hash = createHmac('sha256', webhookKey)
-        .update(publicUrl + WEBHOOK_PATH)
-        .update(body);
+      const hash = createHmac('sha256', webhookKey).update(webhookUrl).update(body);
       const [expected, given] = [Buffer.from(hash.digest('base64')), Buffer.from(signature)];
       return given.length === expected.length && timingSafeEqual(given, expected);
     },
