@@ -29,6 +29,9 @@ export interface ReviewedLine {
   reason?: string;
 }
 
+/** A new song that won't be added. */
+export const isLeftOut = ({ verdict }: ReviewedLine): boolean => verdict === 'unticked' || verdict === 'full';
+
 /** Two songs are the same when they share one of these, which finds twins among thousands in one pass. */
 function identitiesOf({ title, artist }: SongName): string[] {
   const key = titleKey(title);

@@ -16,6 +16,7 @@ const night = {
   startTime: '18:00',
   endTime: '00:30',
   startsAt: '2027-06-12T22:00:00Z',
+  endsAt: '2027-06-13T04:30:00Z',
   timeline: Object.entries(TIMES).map(([id, time], order) => ({ id, time, order })),
 };
 const clockAt = (venueTime) => liveClock(night, venueClock(night.date, night, new Date(`2027-06-${venueTime}-04:00`)));
@@ -56,6 +57,16 @@ test('an edit to the plan skips no moment', () => {
   expect(onNow(without('entrance'), progress, null)).toBe('dance');
   expect(onNow(without('dance'), progress, null)).toBe('entrance');
   expect(onNow({ ...night, timeline: [] }, progress, null)).toBeUndefined();
+});
+
+test.each([
+  ['2027-03-13', '-05:00', '2027-03-14', '-04:00'],
+  ['2027-11-06', '-04:00', '2027-11-07', '-05:00'],
+])('the clock changes with the venue’s on the night of %s', (date, before, morning, after) => {
+  const instants = { startsAt: `${date}T22:00${before}`, endsAt: `${morning}T04:00${after}` };
+  const party = { date, startTime: '22:00', endTime: '04:00', ...instants };
+  const hoursAt = (time) => venueClock(date, party, new Date(`${morning}T${time}`)) / 60;
+  expect([`01:30${before}`, `03:30${after}`].map(hoursAt)).toEqual([25.5, 27.5]);
 });
 
 test('the clock runs on while a new date waits in the outbox', () => {

@@ -20,6 +20,7 @@ export interface ShowProgress {
 export const FRESH_SHOW: ShowProgress = { bookmark: null, lateMin: 0, tickedIds: [] };
 export const SHIFT_MIN = 5;
 const SETUP_MIN = 3 * 60;
+const US_CLOCK_CHANGE = '02:00';
 
 /**
  * Whole minutes since the midnight that starts `date` at the venue, whatever the phone's zone. `saved` is the event as
@@ -27,12 +28,16 @@ const SETUP_MIN = 3 * 60;
  */
 export function venueClock(
   date: string,
-  saved: Pick<EventRecord, 'date' | 'startTime' | 'startsAt'> | undefined,
+  saved: (Hours & Pick<EventRecord, 'date' | 'startsAt' | 'endsAt'>) | undefined,
   now: Date,
 ): number | null {
-  if (!saved?.startsAt) return null;
-  const sinceStart = Math.floor((now.getTime() - Date.parse(saved.startsAt)) / 60_000);
-  return daysBetween(date, saved.date) * MINUTES_PER_DAY + toMinutes(saved.startTime) + sinceStart;
+  if (!saved?.startsAt || !saved.endsAt) return null;
+  const since = (instant: string): number => Math.floor((now.getTime() - Date.parse(instant)) / 60_000);
+  // The two differ only on a night when the clocks change.
+  const byStart = toMinutes(saved.startTime) + since(saved.startsAt);
+  const byEnd = minutesIntoEventDay(saved.endTime, saved) + since(saved.endsAt);
+  const clock = byStart < minutesIntoEventDay(US_CLOCK_CHANGE, saved) ? byStart : byEnd;
+  return daysBetween(date, saved.date) * MINUTES_PER_DAY + clock;
 }
 
 /** The clock once the DJ may be setting up, and null before: until then, Show mode is a rehearsal. */

@@ -1,5 +1,6 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import {
+  isLeftOut,
   readLine,
   reviewImport,
   toggleLine,
@@ -9,14 +10,14 @@ import {
   type ReviewedLine,
 } from '@dancecard/domain/importReview';
 import type { PreviewTrack } from '@dancecard/domain/library';
-import { LIST_LABELS, type Song, type SongList } from '@dancecard/domain/music';
+import { LIST_LABELS, type Song, type SongBatchResult, type SongList } from '@dancecard/domain/music';
 import { countOf } from '@dancecard/domain/words';
 import { useMemo, useState } from 'react';
 import { useAccount } from '@/contexts/AppContext';
 import { haptics } from '@/utils/haptics';
 import { toast } from '@/utils/toast';
+import { useIsMounted } from './useIsMounted';
 import { useStableCallback } from './useStableCallback';
-import { useSubmit } from './useSubmit';
 
 export interface ImportReview {
   rows: ReviewedLine[];
@@ -26,13 +27,13 @@ export interface ImportReview {
   toggle(index: number): void;
   tickAll(isTicked: boolean): void;
   reread(applies: (line: ImportLine) => boolean, reading: Partial<Reading>): void;
-  /** Resolves to whether the ticked songs were saved or queued. */
-  add(): Promise<boolean>;
+  /** Null when refused. `isNoneLeft` once the server has every new song of the import. */
+  add(): Promise<{ isNoneLeft: boolean } | null>;
 }
 
 export function useImportReview(event: EventDetail, list: SongList, tracks: PreviewTrack[]): ImportReview {
-  const { newId } = useAccount();
-  const submit = useSubmit();
+  const { newId, outbox } = useAccount();
+  const isMounted = useIsMounted();
   const [lines, setLines] = useState(() => toImportLines(tracks));
   const [error, setError] = useState<string>();
   // Songs join the event as soon as they are sent, and would all turn into duplicates of themselves.
@@ -41,14 +42,27 @@ export function useImportReview(event: EventDetail, list: SongList, tracks: Prev
   const rows = useMemo(() => reviewImport(lines, list, songs), [lines, list, songs]);
   const ticked = rows.filter(({ verdict }) => verdict === 'add');
 
-  async function add(): Promise<boolean> {
+  async function add(): ReturnType<ImportReview['add']> {
+    setError(undefined);
     setSongsBeforeAdding(songs);
     const body = { list, songs: ticked.map(({ line }) => ({ ...line.song, id: newId() })) };
-    const refusal = await submit({ type: 'song.addMany', eventId: event.id, body });
-    setError(refusal?.message);
-    if (refusal) setSongsBeforeAdding(undefined);
-    else toast.success(`${countOf(ticked.length, 'song')} added to ${LIST_LABELS[list]}`);
-    return !refusal;
+    const outcome = await outbox.submit({ type: 'song.addMany', eventId: event.id, body }, isMounted);
+    if (outcome.status === 'refused') {
+      setError(outcome.refusal.message);
+      setSongsBeforeAdding(undefined);
+      return null;
+    }
+    if (outcome.status === 'queued') {
+      toast.info(`${countOf(ticked.length, 'song')} queued for ${LIST_LABELS[list]}`);
+      return { isNoneLeft: false };
+    }
+    // The lists may have changed on another phone since the review.
+    const { added, skipped } = outcome.reply as SongBatchResult;
+    const summary = `${countOf(added.length, 'song')} added to ${LIST_LABELS[list]}`;
+    const reasons = [...new Set(skipped.map(({ reason }) => reason))].join('; ');
+    if (skipped.length > 0) toast.error(`${summary}. ${skipped.length} left out: ${reasons}`);
+    else toast.success(summary);
+    return { isNoneLeft: skipped.length === 0 && !rows.some(isLeftOut) };
   }
 
   return {

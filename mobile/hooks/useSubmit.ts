@@ -1,21 +1,18 @@
 import type { Refusal } from '@dancecard/domain/refusal';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { useAccount } from '@/contexts/AppContext';
 import type { Command } from '@/stores/commands';
+import { useIsMounted } from './useIsMounted';
 
 /** Sends a form's write through the outbox. Resolves to its refusal, or to null once it is saved or queued. */
 export function useSubmit(): (command: Command) => Promise<Refusal | null> {
   const { outbox } = useAccount();
-  const isMounted = useRef(true);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
+  const isMounted = useIsMounted();
   return useCallback(
     async (command) => {
-      const outcome = await outbox.submit(command, () => isMounted.current);
+      const outcome = await outbox.submit(command, isMounted);
       return outcome.status === 'refused' ? outcome.refusal : null;
     },
-    [outbox],
+    [outbox, isMounted],
   );
 }

@@ -4,6 +4,8 @@ import { useAccount } from '@/contexts/AppContext';
 import { useDevice } from '@/contexts/DeviceContext';
 import { refusalOf } from '@/services/apiError';
 import type { PickedFile } from '@/services/device';
+import { toast } from '@/utils/toast';
+import { useIsMounted } from './useIsMounted';
 
 export interface TrackUpload<Reply> {
   /** What is on its way. Pasted text has no name. */
@@ -24,6 +26,7 @@ export function useTrackUpload<Reply>(method: 'POST' | 'PUT', path: string, maxB
   const { files } = useDevice();
   const [sending, setSending] = useState<TrackUpload<Reply>['sending']>(null);
   const [failure, setFailure] = useState<TrackUpload<Reply>['failure']>(null);
+  const isMounted = useIsMounted();
 
   function admit(content: PickedFile | string): boolean {
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content).length : content.size;
@@ -51,7 +54,9 @@ export function useTrackUpload<Reply>(method: 'POST' | 'PUT', path: string, maxB
         setSending((current) => current && { fileName, fraction }),
       );
     } catch (error) {
-      setFailure({ fileName, message: refusalOf(error).message });
+      const { message } = refusalOf(error);
+      if (isMounted()) setFailure({ fileName, message });
+      else toast.error(`Couldn’t import ${fileName ?? 'your list'}. ${message}`);
       return null;
     } finally {
       setSending(null);

@@ -92,3 +92,16 @@ test('pasted text outlasts a lost connection, a restart and the lock', async () 
   await phone.tap('Back');
   expect(await phone.field('Paste your list').inputValue()).toBe('Our Song - Cousin Theo');
 });
+
+test('songs added as the connection drops are queued, and arrive later', async () => {
+  const plan = await newPlan(await server.client());
+  const phone = await openApp(plan.client, `${plan.path}/import?list=dnp`, { cuttable: true });
+  await phone.fill('Paste your list', 'Rock Star - Royce Da 5\'9"');
+  await phone.tap('Review songs');
+  await phone.see('Custom song');
+  phone.link.cut();
+  await phone.tap('Add 1 song to Do Not Play');
+  await phone.see('1 song queued for Do Not Play');
+  phone.link.restore();
+  await expect.poll(() => songsOn(plan, 'dnp')).toMatchObject([{ title: 'Rock Star', artist: 'Royce Da 5\'9"' }]);
+});

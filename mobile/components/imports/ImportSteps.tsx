@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LockNotice } from '@/components/music/LockNotice';
 import { Segments } from '@/components/ui';
+import { useIsMounted } from '@/hooks/useIsMounted';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePastedList } from '@/hooks/usePastedList';
 import { usePlanLock } from '@/hooks/usePlanLock';
@@ -19,9 +20,11 @@ export function ImportSteps({ event, firstList }: { event: EventDetail; firstLis
   const pasted = usePastedList(event.id);
   const [list, setList] = useState(firstList);
   const [read, setRead] = useState<{ preview: PlaylistPreview; source: PickedFile | string }>();
+  const isMounted = useIsMounted();
   const allowLeaving = useLeaveGuard(read !== undefined || !pasted.isKept);
 
   function finish(isNoneLeft: boolean) {
+    if (!isMounted()) return;
     if (read?.source === pasted.text && isNoneLeft) pasted.setText('');
     allowLeaving();
     router.dismissTo(`/events/${event.id}/music?list=${list}`);

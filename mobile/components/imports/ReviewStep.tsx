@@ -34,7 +34,8 @@ export function ReviewStep({ event, list, preview, isLocked, onBack, onAdded, ch
     .map((value) => ({ value, label: `${value} ${formatCount(groups[value].length)}` }));
 
   async function add() {
-    if (await review.add()) onAdded(groups['Left out'].length === 0);
+    const added = await review.add();
+    if (added) onAdded(added.isNoneLeft);
   }
 
   return (

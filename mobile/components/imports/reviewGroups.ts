@@ -1,4 +1,4 @@
-import type { ReviewedLine, Verdict } from '@dancecard/domain/importReview';
+import { isLeftOut, type ReviewedLine, type Verdict } from '@dancecard/domain/importReview';
 
 export type ReviewGroup = 'All' | 'Matched' | 'Custom' | 'Conflicts' | 'Duplicates' | 'Left out';
 
@@ -12,6 +12,6 @@ export function groupRows(rows: ReviewedLine[]): Record<ReviewGroup, ReviewedLin
     Custom: newSongs.filter(({ line }) => !line.usesMatch),
     Conflicts: judged('conflict'),
     Duplicates: judged('duplicate'),
-    'Left out': judged('unticked', 'full'),
+    'Left out': rows.filter(isLeftOut),
   };
 }
