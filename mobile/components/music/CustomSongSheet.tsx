@@ -1,5 +1,4 @@
 import { LIST_LABELS, songNameSchema } from '@dancecard/domain/music';
-import { refuseField } from '@dancecard/domain/refusal';
 import { previewPlacement, songsOn, wantedSongs, type PickedSong } from '@dancecard/domain/songLists';
 import { useMemo, type ReactNode } from 'react';
 import { Field } from '@/components/ui';
@@ -30,7 +29,8 @@ export function CustomSongSheet({
     initialValues: { title: query, artist: '' },
     async onSubmit(song) {
       const refusal = list && previewPlacement(song, list, listed).refusal;
-      return refusal ? refuseField('title', refusal.message) : void (await pick(song));
+      if (!refusal) await pick(song);
+      return refusal;
     },
   });
   const known = useMemo(() => [...wantedSongs(listed), ...songsOn('dnp', listed)], [listed]);

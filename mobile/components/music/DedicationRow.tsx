@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueuedMark } from '@/components/offline/QueuedMark';
 import { Icon, SongCover, SwipeRow, Text } from '@/components/ui';
-import type { RowActions } from './ListedSong';
+import type { RowActions } from './planRows';
 import { RowBody } from './RowBody';
 import { SongLine } from './SongLine';
 

@@ -9,7 +9,7 @@ interface Props {
   title: string;
   subtitle?: string;
   tall?: boolean;
-  form: Pick<ZodForm<unknown>, 'dirty' | 'error' | 'submitting' | 'submit'>;
+  form: Pick<ZodForm<unknown>, 'dirty' | 'error' | 'invalid' | 'submitting' | 'submit'>;
   submitLabel?: string;
   /** The tap alternative to swiping the row. */
   onDelete?: (() => void) | null;
@@ -18,9 +18,10 @@ interface Props {
 
 /** A form in a sheet. */
 export function EditorSheet({ form, submitLabel = 'Save', onDelete, ...sheet }: Props): ReactNode {
+  const problem = form.error ?? (form.invalid && 'Check the fields marked in red');
   const footer = (
     <>
-      {form.error !== undefined && <Banner tone="danger" message={form.error} />}
+      {problem !== false && <Banner tone="danger" message={problem} />}
       <View className="flex-row gap-3">
         {onDelete && (
           <Button

@@ -2,14 +2,8 @@ import type { Song } from '@dancecard/domain/music';
 import { memo, type ReactNode } from 'react';
 import { QueuedMark } from '@/components/offline/QueuedMark';
 import { Chip, SwipeRow, Text } from '@/components/ui';
+import type { RowActions } from './planRows';
 import { SongRow } from './SongRow';
-
-/** What a row of the plan can do. The functions must not change, or every row draws again. */
-export interface RowActions<Item> {
-  editable: boolean;
-  onOpen(item: Item): void;
-  onDelete(item: Item): void;
-}
 
 interface Props extends RowActions<Song> {
   song: Song;

@@ -11,6 +11,10 @@ export type Segment = SongList | 'dedications';
 export const LIST_OPTIONS = SONG_LISTS.map((value) => ({ value, label: LIST_LABELS[value] }));
 export const SEGMENT_OPTIONS = [...LIST_OPTIONS, { value: 'dedications', label: 'Dedications' } as const];
 
+export function segmentNamed(name: string | undefined): Segment {
+  return SEGMENT_OPTIONS.find(({ value }) => value === name)?.value ?? 'must';
+}
+
 export const EMPTY_SEGMENTS: Record<Segment, { icon: IconName; title: string; message: string }> = {
   must: {
     icon: 'musical-notes-outline',

@@ -3,7 +3,7 @@ import { formatMinutes } from '@dancecard/domain/time';
 import type { TimelineItem } from '@dancecard/domain/timeline';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { RowActions } from '@/components/music/ListedSong';
+import type { RowActions } from '@/components/music/planRows';
 import { RowBody } from '@/components/music/RowBody';
 import { SongLine } from '@/components/music/SongLine';
 import { QueuedMark } from '@/components/offline/QueuedMark';

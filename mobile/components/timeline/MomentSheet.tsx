@@ -40,8 +40,7 @@ export function MomentSheet({
   });
 
   function choosePreset(preset: string) {
-    if (!hasOwnDuration) form.setValue('durationMin', String(usualMinutes(preset)));
-    form.setValue('title', preset);
+    form.setValues({ title: preset, ...(!hasOwnDuration && { durationMin: String(usualMinutes(preset)) }) });
   }
 
   const { title, time, durationMin } = form.values;

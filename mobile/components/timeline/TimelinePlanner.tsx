@@ -6,12 +6,14 @@ import { withOverlaps } from '@dancecard/domain/timelineOverlaps';
 import { useMemo, type ReactNode } from 'react';
 import { AddButton } from '@/components/music/AddButton';
 import { LockNotice } from '@/components/music/LockNotice';
+import { LONG_LIST } from '@/components/music/planRows';
 import { EmptyState, ListScreen } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
 import { useEditor } from '@/hooks/useEditor';
 import { usePlanItems } from '@/hooks/usePlanItems';
 import { usePlanLock } from '@/hooks/usePlanLock';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { eventHref } from '@/utils/eventHref';
 import { haptics } from '@/utils/haptics';
 import { ExportLinks } from './ExportLinks';
 import { MomentRow } from './MomentRow';
@@ -34,7 +36,7 @@ export function TimelinePlanner({ event }: { event: EventDetail }): ReactNode {
   return (
     <>
       <ListScreen
-        back={`/events/${event.id}`}
+        back={eventHref(event.id)}
         title="Timeline"
         subtitle={[formatDate(event.date, 'weekday'), event.venueName].filter(Boolean).join(' · ')}
         actions={rows.length > 0 && <ExportLinks event={event} />}
@@ -48,9 +50,9 @@ export function TimelinePlanner({ event }: { event: EventDetail }): ReactNode {
           />
         }
         list={{
+          ...LONG_LIST,
           data: rows,
           keyExtractor: ({ moment }) => moment.id,
-          windowSize: 7,
           ListHeaderComponentStyle: { marginBottom: 12 },
           renderItem: ({ item: { moment, overlap }, index }) => (
             <MomentRow
