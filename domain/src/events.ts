@@ -162,7 +162,7 @@ export function checkPackageChoice({ status }: { status: EventStatus }, role: Ro
   return null;
 }
 
-type PackageTerms = Pick<
+export type PackageTerms = Pick<
   EventRecord,
   'packageId' | 'packageName' | 'packageHours' | 'packageDescription' | 'priceCents' | 'depositCents'
 >;

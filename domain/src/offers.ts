@@ -1,13 +1,22 @@
+import type { Role } from './accounts';
 import type { Package } from './business';
-import type { EventRecord } from './events';
+import type { PackageTerms } from './events';
 
-type Terms = Pick<EventRecord, 'bookedByProvider' | 'status' | 'packageId' | 'priceCents' | 'depositCents'>;
+type Booking = PackageTerms & { bookedByProvider: boolean };
 
-/** The packages to choose from. The event's own shows the price agreed by phone or frozen at booking. */
-export function packagesOnOffer(packages: Package[], event: Terms): Package[] {
-  const keepsPrice = event.bookedByProvider || event.status !== 'draft';
-  const own = { price: event.priceCents, deposit: event.depositCents };
-  return packages
-    .filter(({ active }) => active)
-    .map((offer) => (keepsPrice && offer.id === event.packageId ? { ...offer, ...own } : offer));
+/**
+ * A package as this user may choose it for this event. The event's own keeps the terms that were agreed, even once it
+ * has been edited or withdrawn, unless a client is choosing again for a draft that they made.
+ */
+export function offerFor(event: Booking, listed: Package, role: Role): Package {
+  if (listed.id !== event.packageId || (role === 'client' && !event.bookedByProvider)) return listed;
+  return {
+    ...listed,
+    name: event.packageName ?? listed.name,
+    hours: event.packageHours ?? listed.hours,
+    description: event.packageDescription ?? listed.description,
+    price: event.priceCents,
+    deposit: event.depositCents,
+    active: true,
+  };
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { fillEventForm } from '../support/eventForm';
 import { fileBrowser } from '../support/fileBrowser';
 import { fileServer } from '../support/fileServer';
-import { eventIn, goldenDraft } from '../support/scenarios';
+import { eventFields, eventIn, goldenDraft, packageOf } from '../support/scenarios';
 
 const server = fileServer();
 const openApp = fileBrowser(server);
@@ -36,6 +36,27 @@ test('a client books Golden by card, the DJ confirms, and the client sees it liv
   await phone.see('Confirmed. Your date is secured.');
   await phone.field('Balance: $1,200.00').waitFor();
   expect((await client.ok.get('/events')).items).toMatchObject([{ ...fields, status: 'confirmed', paidCents: 30000 }]);
+});
+
+test('a client keeps the price agreed by phone, and Back from paying passes the event only once', async () => {
+  const client = await server.client();
+  const agreed = { clientEmail: client.email, packageId: (await packageOf(client, 'golden')).id, priceCents: 135000 };
+  await server.dj.ok.post('/events', eventFields(agreed));
+  const phone = await openApp(client);
+  await phone.tap(/Maya & Jordan/);
+  await phone.tap('Change package');
+  await phone.tap('Choose Diamond');
+  await phone.see('You’ll give up the $1,350 agreed with your DJ for Golden.');
+  await phone.tap('Cancel');
+  await phone.tap('Choose Golden');
+  await phone.tap(/^Cash/);
+  await phone.tap(/^Continue/);
+  await phone.tap('I’ll pay in cash');
+  await phone.see('Paid of $1,350.00');
+  await phone.tap('Back');
+  await phone.see(/^Requested. Your date is held/);
+  await phone.tap('Back');
+  await phone.see('Everything for your big days');
 });
 
 test('11. Decline', async () => {

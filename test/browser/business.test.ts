@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { fileBrowser } from '../support/fileBrowser';
 import { fileServer } from '../support/fileServer';
-import { eventFields, packageOf } from '../support/scenarios';
+import { eventFields, eventIn, packageOf } from '../support/scenarios';
 
 const server = fileServer();
 const openApp = fileBrowser(server);
@@ -22,7 +22,7 @@ test('a new provider is led through setting up, and Settings edits the same deta
   await booth.see('What clients choose from');
   await booth.tap('Bookings');
   await booth.see('No bookings yet');
-  expect(await booth.text('Get ready for clients').count()).toBe(0);
+  expect(await booth.text('Get set up').count()).toBe(0);
 
   await booth.tap('Settings');
   await booth.tap('Edit business');
@@ -30,6 +30,20 @@ test('a new provider is led through setting up, and Settings edits the same deta
   await booth.tap('Save');
   const saved = { businessName: 'Night Owl DJs', venmoHandle: '@night-owl', cashNote: 'On the night', eventsPerDay: 2 };
   await expect.poll(() => server.dj.ok.get('/settings')).toMatchObject(saved);
+});
+
+test('correcting a price keeps the booking’s other terms, even if its package has been withdrawn', async () => {
+  const { id } = await eventIn('confirmed', { client: await server.client(), dj: server.dj });
+  const diamond = await packageOf(server.dj, 'diamond');
+  await server.dj.ok.put(`/events/${id}/package`, { packageId: diamond.id });
+  await server.dj.ok.patch(`/packages/${diamond.id}`, { active: false, hours: 5, description: 'DJ only' });
+  const booth = await openApp(server.dj, `/events/${id}/package`);
+  await booth.tap('Choose Diamond');
+  await booth.fill('Agreed price ($)', '2000');
+  await booth.tap('Save');
+  await booth.see('Total $2,000.00');
+  const terms = { priceCents: 200000, packageHours: 8, packageDescription: diamond.description };
+  expect(await server.dj.ok.get(`/events/${id}`)).toMatchObject(terms);
 });
 
 test('an edited package reaches a client’s open picker, and an inactive one leaves it', async () => {

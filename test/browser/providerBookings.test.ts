@@ -64,7 +64,9 @@ test('a phone booking holds its date on a promise, and its address and price can
 test('confirming or moving onto a full date warns, and overbooks only on purpose', async () => {
   const { id, date } = await eventIn('requested', await sides());
   await eventIn('confirmed', await sides(), { date });
+  await server.services.db.run('update events set claimed_late = true where id = $1', [id]);
   const booth = await openApp(server.dj, `/events/${id}`);
+  await booth.see(`Date conflict on ${formatDate(date, 'short')}.`);
   await booth.tap('Confirm');
   await booth.see('Overbook this date?');
   await booth.tap('Not now');
@@ -91,10 +93,10 @@ test('the calendar blocks and unblocks a date, and opens a day’s event to mark
   await booth.tap('Next month');
   await booth.tap('Previous month');
   await booth.tap(day);
-  await booth.tap('Block this date');
+  await booth.tap(`Block ${formatDate(today, 'short')}`);
   await expect.poll(unavailable).toEqual([today]);
   await booth.tap(`${day}, Blocked`);
-  await booth.tap('Unblock this date');
+  await booth.tap(/^Unblock/);
   await expect.poll(unavailable).toEqual([]);
 
   const { id } = await eventIn('confirmed', await sides(), { date: today, name: 'Tonight' });

@@ -1,3 +1,4 @@
+import { formatDate } from '@dancecard/domain/time';
 import { useState, type ReactNode } from 'react';
 import { DayAgenda } from '@/components/bookings/DayAgenda';
 import { DeclineSheet } from '@/components/bookings/DeclineSheet';
@@ -24,7 +25,7 @@ export default function CalendarScreen(): ReactNode {
       actions={<TextLink label="Today" onPress={() => setDate(today)} />}
       footer={
         <Button
-          label={isBlocked ? 'Unblock this date' : 'Block this date'}
+          label={`${isBlocked ? 'Unblock' : 'Block'} ${formatDate(date, 'short')}`}
           variant={isBlocked ? 'outline' : 'primary'}
           disabled={!month || (date < today && !isBlocked)}
           onPress={() => outbox.enqueue({ type: isBlocked ? 'date.unblock' : 'date.block', date })}

@@ -7,14 +7,14 @@ import { Icon, IconButton, SectionTitle, Text, Touchable, type IconName } from '
 import { colors, type Tone } from '@/constants/theme';
 
 /** Each has a shape as well as a colour. */
-export const DAY_MARKS: Record<DayMark, { label: string; icon: IconName; tone: Tone }> = {
+const DAY_MARKS: Record<DayMark, { label: string; icon: IconName; tone: Tone }> = {
   booked: { label: 'Booked', icon: 'disc', tone: 'success' },
   held: { label: 'Held', icon: 'time-outline', tone: 'warning' },
   blocked: { label: 'Blocked', icon: 'ban', tone: 'neutral' },
 };
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const theme = { calendarBackground: colors.surface, weekVerticalMargin: 2 };
+const theme = { calendarBackground: colors.surface, weekVerticalMargin: 1 };
 
 interface Props {
   selected: string;
@@ -39,7 +39,7 @@ function Day({ date }: { date?: DateData }) {
       aria-checked={isSelected}
       aria-label={[formatDate(day, 'long'), ...marks.map(({ label }) => label)].join(', ')}
       onPress={() => grid.onSelect(day)}
-      className={`min-h-11 w-11 max-w-full items-center justify-center rounded-xl ${day === grid.today ? 'border border-ink' : ''}`}
+      className={`min-h-12 w-11 max-w-full items-center justify-center rounded-xl ${day === grid.today ? 'border border-ink' : ''}`}
       style={{ backgroundColor: isSelected ? colors.ink : tint }}
     >
       <Text
@@ -49,7 +49,7 @@ function Day({ date }: { date?: DateData }) {
       >
         {date.day}
       </Text>
-      <View className="h-3 flex-row gap-px">
+      <View className="absolute bottom-[3px] flex-row gap-px">
         {marks.map(({ icon, tone }) => (
           <Icon key={icon} name={icon} size={11} tone={isSelected ? 'inverse' : tone} />
         ))}

@@ -58,7 +58,7 @@ export function SetupChecklist(): ReactNode {
       {!isHidden && done < steps.length && (
         <Card>
           <SectionTitle
-            title="Get ready for clients"
+            title="Get set up"
             subtitle={`${done} of ${steps.length} done`}
             action={<TextLink label="Hide" tone="muted" onPress={() => setHidden(true)} />}
             className="mb-1"

@@ -1,4 +1,4 @@
-import { EVENT_TYPES, TYPE_LABELS, type EventSummary } from '@dancecard/domain/events';
+import type { EventSummary } from '@dancecard/domain/events';
 import {
   crossesMidnight,
   formatDate,
@@ -11,12 +11,12 @@ import {
 } from '@dancecard/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Banner, ChoiceChips, DateTimeField, Field, SectionTitle, Text } from '@/components/ui';
+import { Banner, DateTimeField, Field, SectionTitle, Text } from '@/components/ui';
 import { useDateFree } from '@/hooks/useDateFree';
 import type { EventFieldsProps } from '@/hooks/useEventForm';
 import { useToday } from '@/hooks/useToday';
+import { EventTypeField } from './EventTypeField';
 
-const TYPES = EVENT_TYPES.map((value) => ({ value, label: TYPE_LABELS[value] }));
 const USUAL_START = '18:00';
 const USUAL_MINUTES = 4 * 60;
 
@@ -62,12 +62,12 @@ export function EventFormFields({ form, anchor, event }: EventFieldsProps & { ev
   return (
     <>
       {form.asksForContact && <SectionTitle title="Event" className="mt-3" />}
-      <View {...anchor('name', 'type')} className="gap-2">
+      <View {...anchor('name', 'type')} className="gap-3">
         <Field label="Event name" autoCapitalize="words" {...form.field('name')} />
-        <ChoiceChips label="Event type" options={TYPES} {...form.field('type')} />
+        <EventTypeField {...form.field('type')} />
       </View>
 
-      <SectionTitle title="When" className="mt-1" />
+      <SectionTitle title="When" className="mt-3" />
       <View {...anchor('date')} className="gap-1">
         <DateTimeField
           mode="date"
@@ -86,7 +86,7 @@ export function EventFormFields({ form, anchor, event }: EventFieldsProps & { ev
         <Length startTime={startTime} endTime={endTime} />
       </View>
 
-      <SectionTitle title="Where" subtitle="Leave it blank if you haven’t chosen yet" className="mt-3" />
+      <SectionTitle title="Where" subtitle="Leave it blank if it isn’t settled yet" className="mt-3" />
       <View {...anchor('venueName', 'venueAddress')} className="gap-3">
         <Field label="Venue name" autoCapitalize="words" {...form.field('venueName')} />
         <Field label="Venue address" autoCapitalize="words" {...form.field('venueAddress')} />

@@ -41,7 +41,7 @@ export function EventLinks({ event }: { event: EventDetail }): ReactNode {
   const isClient = useAccount().role === 'client';
   const lock = lockSummary(event, isClient, useNow());
   const { timeline, unreadMessages } = event;
-  const moments = timeline.length > 0 ? countOf(timeline.length, 'moment') : 'No moments yet';
+  const moments = timeline.length > 0 ? countOf(timeline.length, 'moment') : 'No moments';
   const invitation = `Write to ${isClient ? 'your DJ' : event.clientName}`;
   const open = (place: EventPlace) => () => router.push(eventHref(event.id, place));
   return (

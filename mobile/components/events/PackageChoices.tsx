@@ -1,6 +1,6 @@
 import { overtimeNotice, type Package } from '@dancecard/domain/business';
 import { checkPackageChoice, type EventRecord } from '@dancecard/domain/events';
-import { packagesOnOffer } from '@dancecard/domain/offers';
+import { offerFor } from '@dancecard/domain/offers';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ export function PackageChoices({ event, savingId, onChoose }: Props): ReactNode 
   const { role } = useAccount();
   const catalogue = useResource(packages);
   if (!catalogue.data) return <Unloaded {...catalogue} />;
-  const offers = packagesOnOffer(catalogue.data, event);
+  const offers = catalogue.data.map((listed) => offerFor(event, listed, role)).filter(({ active }) => active);
   if (offers.length === 0) {
     const ask = { label: 'Message your DJ', onPress: () => router.push(eventHref(event.id, 'chat')) };
     const advice =

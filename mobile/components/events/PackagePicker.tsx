@@ -1,5 +1,6 @@
 import type { Package } from '@dancecard/domain/business';
 import { checkPackageChoice, type EventDetail } from '@dancecard/domain/events';
+import { formatPrice } from '@dancecard/domain/money';
 import { formatDate } from '@dancecard/domain/time';
 import { useState, type ReactNode } from 'react';
 import { AgreedPriceSheet } from '@/components/bookings/AgreedPriceSheet';
@@ -7,6 +8,8 @@ import { QueuedMark } from '@/components/offline/QueuedMark';
 import { PaySheet } from '@/components/payments/PaySheet';
 import { Screen } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
+import { useAwaitedPayment } from '@/hooks/useAwaitedPayment';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useDateFree } from '@/hooks/useDateFree';
 import { useEditor } from '@/hooks/useEditor';
 import { useGiveWayToEvent } from '@/hooks/useGiveWayToEvent';
@@ -21,14 +24,26 @@ import { UnavailableDate } from './UnavailableDate';
 export function PackagePicker({ event }: { event: EventDetail }): ReactNode {
   const { role } = useAccount();
   const submit = useSubmit();
+  const confirm = useConfirm();
   const pricing = useEditor<Package>();
   const [savingId, setSavingId] = useState<string | null>(null);
   const [isPaying, setPaying] = useState(false);
   const isFree = useDateFree(event.date, event.id) && !event.holdsDate;
   const day = formatDate(event.date, 'weekday');
-  useGiveWayToEvent(!isPaying && checkPackageChoice(event, role) !== null);
+  const { awaitedCents } = useAwaitedPayment(event);
+  useGiveWayToEvent(!isPaying && (awaitedCents > 0 || checkPackageChoice(event, role) !== null));
+
+  async function maySwitchTo(chosen: Package) {
+    if (!event.bookedByProvider || !event.packageId || chosen.id === event.packageId) return true;
+    return confirm({
+      title: `Switch to ${chosen.name}?`,
+      message: `You’ll give up the ${formatPrice(event.priceCents)} agreed with your DJ for ${event.packageName}.`,
+      confirmLabel: 'Switch',
+    });
+  }
 
   async function chooseAndPay(chosen: Package) {
+    if (!(await maySwitchTo(chosen))) return;
     setSavingId(chosen.id);
     const body = { packageId: chosen.id };
     const refusal = await submit({ type: 'event.choosePackage', eventId: event.id, body, chosen });

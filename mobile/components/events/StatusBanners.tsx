@@ -50,7 +50,7 @@ function statusWording(event: EventDetail): Wording {
 
 export function StatusBanners({ event, role }: { event: EventDetail; role: Role }): ReactNode {
   const { status, refundDueCents } = event;
-  const refund = `${formatMoney(refundDueCents)} is due back to ${role === 'client' ? 'you' : 'the client'}.`;
+  const refund = `${formatMoney(refundDueCents)} to ${role === 'client' ? 'you' : 'the client'}`;
   return (
     <>
       <Banner tone={STATUS_TONES[status]} title={`${STATUS_LABELS[status]}.`} message={statusWording(event)[role]} />

@@ -2,6 +2,7 @@ import { checkDeposit } from '@dancecard/domain/business';
 import { checkPackageChoice, packageTerms, type PackageChoice } from '@dancecard/domain/events';
 import { changedFields } from '@dancecard/domain/eventChanges';
 import { formatMoney } from '@dancecard/domain/money';
+import { offerFor } from '@dancecard/domain/offers';
 import { isBooked } from '@dancecard/domain/status';
 import { readPackage } from '../business/packages';
 import { saveLedger } from '../payments/ledger';
@@ -16,9 +17,7 @@ const describeTerms = (event: LockedEvent): string => `${event.packageName} at $
 export async function choosePackage(work: UserWork, eventId: string, choice: PackageChoice): Promise<LockedEvent> {
   const before = await lockEvent(work, eventId);
   enforce(checkPackageChoice(before, work.actor.role));
-  const chosen = await readPackage(work.tx, choice.packageId);
-  // Choosing the same package again must not cost a client the price agreed by phone.
-  if (work.actor.role === 'client' && before.bookedByProvider && chosen.id === before.packageId) return before;
+  const chosen = offerFor(before, await readPackage(work.tx, choice.packageId), work.actor.role);
   if (!chosen.active) throw conflict('package_inactive', `${chosen.name} is no longer offered`);
   const terms = packageTerms(chosen, choice);
   enforce(checkDeposit({ price: terms.priceCents, deposit: terms.depositCents }, 'depositCents'));
