@@ -3,6 +3,7 @@ import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '@/contexts/AppContext';
 import { useDevice } from '@/contexts/DeviceContext';
+import { eventHref } from '@/utils/eventHref';
 
 /** Opens the screen that a tapped notification names, unless it was meant for an earlier user of this phone. */
 export function usePushTaps(): void {
@@ -18,7 +19,7 @@ export function usePushTaps(): void {
       const target = pushTargetSchema.safeParse(data).data;
       if (target?.userId !== userId) return;
       const { eventId, screen } = target;
-      router.navigate(screen === 'event' ? `/events/${eventId}` : `/events/${eventId}/${screen}`);
+      router.navigate(eventHref(eventId, screen === 'event' ? 'detail' : screen));
     });
   }, [push, userId, hasArrived]);
 }

@@ -5,6 +5,7 @@ import { useAccount } from '@/contexts/AppContext';
 import { hasArrived, threadLines, type ThreadLine } from '@/stores/threadLines';
 import { loadOlderMessages, threadHistory } from '@/stores/threads';
 import { useResource, type Loadable } from './useResource';
+import type { ThreadSubject } from './useThreadSubject';
 import { useUnsentMessages } from './useUnsentMessages';
 
 export interface OpenThread extends Omit<Loadable<unknown>, 'data'> {
@@ -19,20 +20,20 @@ export interface OpenThread extends Omit<Loadable<unknown>, 'data'> {
   loadOlder(): void;
 }
 
-export function useThread(eventId: string): OpenThread {
+export function useThread({ eventId, lastMessage }: ThreadSubject): OpenThread {
   const { cache, outbox, userId, role } = useAccount();
   const { data, error, refresh } = useResource(threadHistory(eventId));
   const unsent = useUnsentMessages(eventId);
   const isHeldUp = useStore(outbox.store, (state) => state.isHeldUp);
   const [isLoadingOlder, setLoadingOlder] = useState(false);
 
-  const history = useMemo(() => data ?? [], [data]);
+  const history = useMemo(() => data ?? (lastMessage ? [lastMessage] : []), [data, lastMessage]);
   const lines = useMemo(
     () => threadLines(history, unsent, { userId, role, isHeldUp }),
     [history, unsent, userId, role, isHeldUp],
   );
   const unread = history.filter(({ senderRole, readAt }) => senderRole !== role && readAt === null);
-  const hasOlder = (history.at(-1)?.position ?? 1) > 1;
+  const hasOlder = (data?.at(-1)?.position ?? 1) > 1;
 
   useEffect(() => {
     for (const entry of unsent) if (entry.refusal && hasArrived(entry, history)) outbox.discard(entry.id);
@@ -51,7 +52,7 @@ export function useThread(eventId: string): OpenThread {
     // The server doesn't know an event that is still in the outbox, and its thread is simply empty.
     isLoaded: data !== undefined || error?.code === 'not_found',
     unreadCount: unread.length,
-    readablePosition: hasGap(history) ? undefined : unread[0]?.position,
+    readablePosition: data && !hasGap(data) ? unread[0]?.position : undefined,
     hasOlder,
     isLoadingOlder,
     loadOlder,

@@ -136,6 +136,20 @@ test('after an offline cold start the newest messages, a queued one and the draf
   expect(await storedBodies(event)).toHaveLength(4);
 });
 
+test('offline, a provider can read and answer the last message of a thread that they never opened', async () => {
+  const { event, socket } = await newThread(server);
+  await say(socket, event, 'The gate code is 4711');
+  const booth = await openApp(server.dj);
+  await booth.tap(/^Messages/);
+  await booth.see('The gate code is 4711');
+  await booth.context.setOffline(true);
+  await booth.see('Offline');
+
+  await booth.tap(/The gate code is 4711/);
+  await send(booth, 'Thanks');
+  await expect.poll(() => fromTheTop(booth, /^(The gate|Thanks)/)).toEqual(['The gate code is 4711', 'Thanks']);
+});
+
 test('2,001 characters are kept but not sent, and 2,000 emoji go', async () => {
   const { client, event } = await newThread(server);
   const phone = await openApp(client, chatPath(event));

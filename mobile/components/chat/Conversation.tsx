@@ -17,7 +17,7 @@ const INVITATIONS = {
 export function Conversation({ subject }: { subject: ThreadSubject }): ReactNode {
   const { eventId } = subject;
   const { role } = useAccount();
-  const thread = useThread(eventId);
+  const thread = useThread(subject);
   const list = useRef<MessageListHandle>(null);
   return (
     <ScreenFrame

@@ -27,7 +27,7 @@ function EarlierMessages({ thread }: { thread: OpenThread }) {
         <Text variant="caption" tone="muted" className="text-center">
           Any earlier messages will load when you’re online.
         </Text>
-      ) : thread.isLoadingOlder ? (
+      ) : thread.isLoadingOlder || !(thread.isLoaded || thread.error) ? (
         <ActivityIndicator aria-label="Loading earlier messages" color={colors.brand.DEFAULT} />
       ) : (
         <TextLink label="Load earlier messages" onPress={thread.hasOlder ? thread.loadOlder : thread.refresh} />

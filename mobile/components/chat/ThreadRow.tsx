@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, SongCover, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
+import { eventHref } from '@/utils/eventHref';
 import { recencyLabel } from '@/utils/messageTimes';
 import { ThreadPreview } from './ThreadPreview';
 
@@ -17,7 +18,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, today }: { thread: Th
       : [clientName, `${eventName} · ${formatDate(eventDate, 'short')}`];
   return (
     <Touchable
-      onPress={() => router.push(`/events/${eventId}/chat`)}
+      onPress={() => router.push(eventHref(eventId, 'chat'))}
       className="flex-row items-center gap-3 border-b border-hairline py-3.5"
     >
       <SongCover song={{ title: eventName }} />

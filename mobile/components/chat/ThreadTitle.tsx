@@ -7,6 +7,7 @@ import { useAccount } from '@/contexts/AppContext';
 import { useResource } from '@/hooks/useResource';
 import type { ThreadSubject } from '@/hooks/useThreadSubject';
 import { settings } from '@/stores/resources';
+import { eventHref } from '@/utils/eventHref';
 
 /** Names the other side, and leads to the event. */
 export function ThreadTitle({ subject }: { subject: ThreadSubject }): ReactNode {
@@ -16,7 +17,7 @@ export function ThreadTitle({ subject }: { subject: ThreadSubject }): ReactNode 
     <Touchable
       role="link"
       accessibilityHint="Opens the event"
-      onPress={() => router.navigate(`/events/${subject.eventId}`)}
+      onPress={() => router.navigate(eventHref(subject.eventId))}
       className="min-h-11 justify-center"
     >
       <Text role="heading" weight="medium" numberOfLines={1}>
