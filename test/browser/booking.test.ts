@@ -31,6 +31,7 @@ test('a client books Golden by card, the DJ confirms, and the client sees it liv
   await phone.tap('Back');
   await phone.see('Pick your music');
 
+  await phone.page.waitForURL('/events');
   await phone.page.reload();
   await phone.tap(/Maya & Jordan/);
   await phone.see('Confirmed. Your date is secured.');

@@ -42,7 +42,7 @@ test('an unavailable date is named but saved as a draft, and Back skips the form
   await phone.tap('Add an event');
   const fields = await fillEventForm(phone, { date, endTime: '00:30' });
   await phone.see(`${formatDate(date, 'weekday')} is not available.`);
-  await phone.see('6 h 30 min, ending the next day');
+  await phone.see('Runs 6 h 30 min, ending the next day');
   await phone.tap('Save and continue');
   await phone.see('This event runs 30 min longer than the 6 hours included.');
   await phone.see(`${formatDate(date, 'weekday')} is not available`);

@@ -14,7 +14,7 @@ const DAY_MARKS: Record<DayMark, { label: string; icon: IconName; tone: Tone }> 
 };
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const theme = { calendarBackground: colors.surface, weekVerticalMargin: 1 };
+const theme = { calendarBackground: colors.surface, weekVerticalMargin: 2 };
 
 interface Props {
   selected: string;

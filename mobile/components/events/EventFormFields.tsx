@@ -46,7 +46,7 @@ function Length(hours: Hours) {
   if (!hours.startTime || !hours.endTime || hours.startTime === hours.endTime) return null;
   return (
     <Text variant="caption" tone="muted" className="px-1">
-      {formatMinutes(lengthInMinutes(hours))}
+      Runs {formatMinutes(lengthInMinutes(hours))}
       {crossesMidnight(hours) && ', ending the next day'}
     </Text>
   );

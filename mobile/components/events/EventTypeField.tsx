@@ -14,7 +14,7 @@ const ICONS: Record<EventType, IconName> = {
 export function EventTypeField(field: { value: string; error?: string; onChange(type: EventType): void }): ReactNode {
   return (
     <FieldFrame error={field.error}>
-      <View role="radiogroup" aria-label="Event type" className="flex-row flex-wrap gap-1.5">
+      <View role="radiogroup" aria-label="Event type" className="flex-row gap-1.5">
         {EVENT_TYPES.map((type) => {
           const isChosen = type === field.value;
           return (
@@ -23,10 +23,16 @@ export function EventTypeField(field: { value: string; error?: string; onChange(
               role="radio"
               aria-checked={isChosen}
               onPress={() => field.onChange(type)}
-              className={`min-w-[62px] grow items-center gap-1 rounded-xl px-0.5 py-2.5 ${isChosen ? 'bg-ink' : 'bg-quiet'}`}
+              className={`flex-1 items-center gap-1 rounded-xl py-2.5 ${isChosen ? 'bg-ink' : 'bg-quiet'}`}
             >
               <Icon name={ICONS[type]} tone={isChosen ? 'inverse' : 'brand'} />
-              <Text variant="caption" weight="medium" tone={isChosen ? 'inverse' : 'ink'}>
+              <Text
+                adjustsFontSizeToFit
+                numberOfLines={1}
+                variant="caption"
+                weight="medium"
+                tone={isChosen ? 'inverse' : 'ink'}
+              >
                 {TYPE_LABELS[type]}
               </Text>
             </Touchable>

@@ -49,6 +49,7 @@ export default function BookingsScreen(): ReactNode {
         data: bookings.data,
         renderItem: ({ item }) => <BookingRow event={item} today={today} onMove={move} />,
         windowSize: 9,
+        onEndReachedThreshold: 4,
         onEndReached: bookings.loadMore,
         ListEmptyComponent: bookings.data && (
           <NoBookings filter={filter} isSearch={search.trim() !== ''} onShowAll={showAll} />
