@@ -3,6 +3,7 @@ import type { EventDetail } from '@dancecard/domain/events';
 import type { Refusal } from '@dancecard/domain/refusal';
 import { listForPickedSong, wantedEntry, type PickedSong } from '@dancecard/domain/songLists';
 import type { NewMoment, TimelineItem } from '@dancecard/domain/timeline';
+import { excerpt } from '@dancecard/domain/words';
 import { useAccount } from '@/contexts/AppContext';
 import type { PlanCommand } from '@/stores/commands';
 import { changedFields } from '@/utils/changedFields';
@@ -49,7 +50,7 @@ export function usePlanItems<Kind extends keyof Kinds>(kind: Kind, event: EventD
     },
     remove: useStableCallback((item) => {
       outbox.enqueue(command('delete', item.id));
-      const name = 'title' in item ? `“${item.title}”` : `the dedication to ${item.toName}`;
+      const name = 'title' in item ? `“${item.title}”` : `the dedication to ${excerpt(item.toName, 40)}`;
       toast.undo(`Deleted ${name}`, () => outbox.enqueue(command('add', item.id, item)));
     }),
   };

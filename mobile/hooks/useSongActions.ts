@@ -1,6 +1,7 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import type { Song, SongList } from '@dancecard/domain/music';
 import { previewPlacement, toPicked, type PickedSong } from '@dancecard/domain/songLists';
+import { excerpt } from '@dancecard/domain/words';
 import { useAccount } from '@/contexts/AppContext';
 import { haptics } from '@/utils/haptics';
 import { toast } from '@/utils/toast';
@@ -48,7 +49,7 @@ export function useSongActions(event: EventDetail): SongActions {
     if (!(await askToDelete(song))) return;
     const holderIds = songHolders(event).flatMap(({ itemId, songId }) => (songId === song.id ? [itemId] : []));
     outbox.enqueue({ type: 'song.delete', eventId, itemId: song.id });
-    toast.undo(`Deleted “${song.title}”`, () => restore(song, holderIds));
+    toast.undo(`Deleted “${excerpt(song.title, 40)}”`, () => restore(song, holderIds));
   });
 
   return { add, remove };

@@ -131,3 +131,13 @@ test('offline, search needs a connection while a custom song is suggested from t
   await phone.gone('Queued');
   await expect.poll(saved).toEqual(['love: At Last', 'must: Our Song']);
 });
+
+test('Undo stays within reach when the deleted title is one long word', async () => {
+  const title = 'W'.repeat(200);
+  const { phone, saved } = await openMusic(({ add }) => add('songs', { title, list: 'must' }));
+  await rowOf(phone, title).click();
+  await phone.tap('Delete');
+  await expect.poll(saved).toEqual([]);
+  await phone.tap('Undo');
+  await expect.poll(saved).toEqual([`must: ${title}`]);
+});

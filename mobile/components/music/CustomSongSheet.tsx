@@ -19,7 +19,7 @@ export function CustomSongSheet({
 }: EditorProps<string> & Picking): ReactNode {
   async function pick(song: PickedSong): Promise<boolean> {
     const isTaken = await onPick(song);
-    if (isTaken && list) toast.success(`Added “${song.title}” to ${LIST_LABELS[list]}`);
+    if (isTaken && list) toast.success(`Added to ${LIST_LABELS[list]}`);
     if (isTaken) sheet.onClose();
     return isTaken;
   }

@@ -18,7 +18,7 @@ interface Props {
 
 /** A form in a sheet. */
 export function EditorSheet({ form, submitLabel = 'Save', onDelete, ...sheet }: Props): ReactNode {
-  const problem = form.error ?? (form.invalid && 'Check the fields marked in red');
+  const problem = form.error ?? (form.invalid && 'Check the marked fields above');
   const footer = (
     <>
       {problem !== false && <Banner tone="danger" message={problem} />}

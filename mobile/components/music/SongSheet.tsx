@@ -1,6 +1,7 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import { MAX_LENGTH } from '@dancecard/domain/limits';
 import { LIST_LABELS, songEditSchema, type Song, type SongEdit } from '@dancecard/domain/music';
+import { excerpt } from '@dancecard/domain/words';
 import type { ReactNode } from 'react';
 import { ChoiceChips, Field } from '@/components/ui';
 import type { EditorProps } from '@/hooks/useEditor';
@@ -41,7 +42,7 @@ export function SongSheet({ event, item: song, onDelete, ...sheet }: Props): Rea
     <EditorSheet
       {...sheet}
       title={song.title}
-      subtitle={song.artist}
+      subtitle={excerpt(song.artist, 60)}
       form={form}
       submitLabel={list === song.list ? 'Save' : 'Move'}
       onDelete={() => onDelete(song)}

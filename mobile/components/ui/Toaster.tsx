@@ -23,6 +23,7 @@ const look: ComponentProps<typeof Sonner>['toastOptions'] = {
   textContainerStyle: { flexDirection: 'row', alignItems: 'center', minHeight: 44 },
   titleStyle: {
     flex: 1,
+    minWidth: 0,
     paddingVertical: 8,
     color: colors.surface,
     fontFamily: fonts.medium,
