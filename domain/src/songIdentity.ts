@@ -1,3 +1,5 @@
+import { remembering } from './remembering';
+
 export interface SongName {
   title: string;
   artist: string;
@@ -58,6 +60,7 @@ const EDITION = new RegExp(`^(?:(?:${EDITION_WORDS})(?: |$))+$|^from `);
 
 /** The title without guest credits and without suffixes that only name an edition, such as "- Remastered 2011". */
 export function plainTitle(title: string): string {
+  if (!/[([\-–—]|\sf(?:ea)?t/i.test(title)) return title.trim();
   let plain = title.replace(BRACKETED_GUEST, ' ').replace(TRAILING_GUEST, ' ').trim() || title;
   for (let suffix = LAST_SUFFIX.exec(plain); suffix?.index; suffix = LAST_SUFFIX.exec(plain)) {
     if (!EDITION.test(foldText(suffix[0]))) break;
@@ -93,17 +96,7 @@ export function sameLeadArtist(one: string, other: string): boolean {
 }
 
 // Reviewing a playlist compares each of its tracks with the same few hundred songs.
-const rememberedKeys = new Map<string, string>();
-
-function rememberedTitleKey(title: string): string {
-  let key = rememberedKeys.get(title);
-  if (key === undefined) {
-    if (rememberedKeys.size >= MAX_REMEMBERED_TITLES) rememberedKeys.clear();
-    key = titleKey(title);
-    rememberedKeys.set(title, key);
-  }
-  return key;
-}
+const rememberedTitleKey = remembering(MAX_REMEMBERED_TITLES, titleKey);
 
 /** Those of `songs` that are the same song as `song`. */
 export function twinsOf<Song extends SongName>(song: SongName, songs: readonly Song[]): Song[] {

@@ -17,8 +17,8 @@ create table known_songs (
 create index on known_songs (title_key);
 create index on known_songs (base_key) where base_key <> title_key;
 create index known_songs_ideas on known_songs (popularity desc) where origin = 'catalogue';
--- With fastupdate, every search would read through an unsorted list of the entries that an import adds.
-create index known_songs_words on known_songs using gin (words) with (fastupdate = off);
+-- An import keeps the pending list full and every search reads through it, so it is smaller than usual.
+create index known_songs_words on known_songs using gin (words) with (gin_pending_list_limit = 1024);
 
 create table known_words (
   origin text not null,
@@ -26,7 +26,7 @@ create table known_words (
   popularity real not null,
   typo_keys text[] collate "C" not null
 );
-create index known_words_typo_keys on known_words using gin (typo_keys) with (fastupdate = off);
+create index known_words_typo_keys on known_words using gin (typo_keys) with (gin_pending_list_limit = 1024);
 
 create table loaded_catalogue (
   only_row boolean primary key default true check (only_row),

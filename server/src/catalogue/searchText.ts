@@ -1,4 +1,4 @@
-import { foldText, leadArtistReadings, plainTitle, type SongName } from '@dancecard/domain/songIdentity';
+import { foldText, leadArtistReadings, plainTitle } from '@dancecard/domain/songIdentity';
 import { baseTitle } from './titles';
 import { inUsualSpelling } from './usualSpelling';
 
@@ -41,11 +41,12 @@ function joinForms(names: string[]): string {
   return [...new Set(forms)].join('|');
 }
 
-export function searchForms({ title, artist }: SongName): SearchForms {
-  return {
-    titleForms: joinForms([baseTitle(title), plainTitle(title), title]),
-    artistForms: joinForms(leadArtistReadings(artist)),
-  };
+export function formsOfTitle(title: string): string {
+  return joinForms([baseTitle(title), plainTitle(title), title]);
+}
+
+export function formsOfArtist(artist: string): string {
+  return joinForms(leadArtistReadings(artist));
 }
 
 /** Every word of a song. The lead artist's name also counts as one word, as in "acdc" and "beegees". */

@@ -1,9 +1,10 @@
 import type { IdeaTag } from '@dancecard/domain/ideas';
+import { remembering } from '@dancecard/domain/remembering';
 import { leadArtistKeys, type SongName } from '@dancecard/domain/songIdentity';
 import type { Transaction } from '../platform/database';
 import { insertInBatches } from './batches';
 import type { Origin } from './knownSongs';
-import { searchForms, wordsOfSong } from './searchText';
+import { formsOfArtist, formsOfTitle, wordsOfSong } from './searchText';
 import { typoKeys } from './spelling';
 import { stableId } from './stableId';
 import { keysOfTitle } from './titles';
@@ -34,14 +35,19 @@ const INSERT_WORDS = `
 async function insertSongs(tx: Transaction, origin: Origin, songs: IndexedSong[]): Promise<Map<string, number>> {
   const identities = new Set<string>();
   const vocabulary = new Map<string, number>();
+  const readArtist = remembering(songs.length, (name) => ({
+    key: leadArtistKeys(name)[0],
+    forms: formsOfArtist(name),
+  }));
   const mostPopularFirst = songs.toSorted((a, b) => (b.popularity ?? 0) - (a.popularity ?? 0));
   await insertInBatches(tx, INSERT_SONGS, mostPopularFirst, (song) => {
     const { titleKey, baseKey } = keysOfTitle(song.title);
-    const identity = `${titleKey} ${leadArtistKeys(song.artist)[0]}`;
+    const artist = readArtist(song.artist);
+    const identity = `${titleKey} ${artist.key}`;
     if (identities.has(identity)) return [];
     identities.add(identity);
     const popularity = song.popularity ?? 0;
-    const forms = searchForms(song);
+    const forms = { titleForms: formsOfTitle(song.title), artistForms: artist.forms };
     const words = wordsOfSong(forms);
     for (const word of words) if (!vocabulary.has(word)) vocabulary.set(word, popularity);
     const shown = [origin, stableId(identity), song.title, song.artist, song.durationMs, popularity];
@@ -59,5 +65,7 @@ export async function replaceSongs(tx: Transaction, origin: Origin, songs: Index
   await insertInBatches(tx, INSERT_WORDS, [...vocabulary], ([word, popularity]) => [
     [origin, word, popularity, typoKeys(word).join(' ')],
   ]);
+  // Until autovacuum came round, every search would read through the indexes' unsorted new entries.
+  await tx.run(`select gin_clean_pending_list('known_songs_words'), gin_clean_pending_list('known_words_typo_keys')`);
   await tx.run('analyze known_songs (origin, title_key, base_key), known_words (origin)');
 }

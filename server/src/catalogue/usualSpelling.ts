@@ -30,10 +30,12 @@ const USUAL_SPELLINGS = new Map(
   }),
 );
 
+const UNUSUAL = new RegExp(`\\b(?:${[...USUAL_SPELLINGS.keys()].join('|')})\\b`, 'g');
+
 /** One spelling for folded words that sound alike, since people type a title as they have heard it. */
 export function inUsualSpelling(words: string): string {
   return words
     .replace(/\b(\d+)(?=[a-z])/g, '$1 ')
-    .replace(/\S+/g, (word) => USUAL_SPELLINGS.get(word) ?? word)
+    .replace(UNUSUAL, (word) => USUAL_SPELLINGS.get(word)!)
     .replace(/([a-z]{2}in)g\b/g, '$1'); // Believin'
 }

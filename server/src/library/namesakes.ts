@@ -42,7 +42,7 @@ export async function fetchNamesakes<Row extends SongName>(
   const byKey = new Map<string, (Row & KeyedName)[]>();
   for (const row of rows) {
     if (!byKey.has(row.key)) byKey.set(row.key, []);
-    byKey.get(row.key)!.push({ ...row, artistKeys: leadArtistKeys(row.artist) });
+    byKey.get(row.key)!.push(Object.assign(row, { artistKeys: leadArtistKeys(row.artist) }));
   }
   return (name) => keysOf(name).flatMap((key) => byKey.get(key) ?? []);
 }

@@ -11,6 +11,7 @@ import { matchTypedLine } from './typedMatch';
 type Namesake = KnownSong & KeyedName;
 type Match = KnownSong | undefined;
 
+const TRACKS_PER_QUERY = 1000;
 /** Each costs a search. */
 const MAX_SECOND_LOOKS = 50;
 const SEARCHES_AT_ONCE = 3;
@@ -42,7 +43,8 @@ async function matchAsWritten(db: Queries, tracks: Track[], isTyped: boolean): P
 export async function previewPlaylist({ db, publicUrl }: Services, file: TrackFile): Promise<PlaylistPreview> {
   const isTyped = file.source === 'typed list';
   const matches: Match[] = [];
-  for (const batch of batchesOf(file.tracks)) matches.push(...(await matchAsWritten(db, batch, isTyped)));
+  for (const batch of batchesOf(file.tracks, TRACKS_PER_QUERY))
+    matches.push(...(await matchAsWritten(db, batch, isTyped)));
 
   const unmatched = isTyped ? [...matches.keys()].filter((index) => !matches[index]) : [];
   const queue = unmatched.slice(0, MAX_SECOND_LOOKS).values();
