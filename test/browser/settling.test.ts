@@ -56,6 +56,28 @@ test('the provider records a deposit on a blocked date, then corrects it', async
   expect(await read()).toMatchObject({ status: 'requested', paidCents: 0, holdsDate: false });
 });
 
+test('both sides see the conflict when a deposit arrives after its date has gone', async () => {
+  const { client, event } = await server.draft();
+  server.square.seller.pay((await client.ok.post('/payments/checkout', deposit(event))).url);
+  server.clock.advance({ minutes: 31 });
+  await server.dj.ok.post('/payments', deposit((await server.draft({ date: event.date })).event, 'cash'));
+  await server.deliverWithheld();
+  for (const phone of await Promise.all([openPayments(client, event), openApp(server.dj, `/events/${event.id}`)])) {
+    await phone.see(/^Date conflict on/);
+    expect(await phone.field('Balance: $1,200.00').isVisible()).toBe(true);
+  }
+});
+
+test('a recorded payment whose reply is lost closes its sheet when it turns up', async () => {
+  const { event, read } = await server.draft();
+  const phone = await openPayments(server.dj, event);
+  await phone.page.route(`${server.url}/payments`, (route) => route.fetch().then(() => route.abort()));
+  await phone.tap('Record payment');
+  await phone.tap('Record as paid');
+  await phone.gone('Promised, not received');
+  expect((await read()).payments).toHaveLength(1);
+});
+
 test('the provider exports the payments from Settings', async () => {
   await eventIn('requested', { client: await server.client({ name: '=1+1' }), dj: server.dj });
   const phone = await openApp(server.dj, '/settings');
