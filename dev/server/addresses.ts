@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { setTimeout as pause } from 'node:timers/promises';
 import { SetupError } from './localDatabase';
 
 /** The port in the named setting, or else the usual one, once it is known to be free. */
@@ -26,4 +27,8 @@ export function localNetworkHost(): string {
   const host = process.env.DEV_HOST || found?.address;
   if (!host) throw new SetupError("This computer is on no network. Join your phone's Wi-Fi, or set DEV_HOST.");
   return host;
+}
+
+export async function untilAnswering(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => null))) await pause(250);
 }

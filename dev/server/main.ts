@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { onShutdown, runCommand } from '@dancecard/server/platform/command';
 import { createLog } from '@dancecard/server/platform/logging';
 import { Router } from 'express';
-import { freePort, localNetworkHost } from './addresses';
+import { freePort, localNetworkHost, untilAnswering } from './addresses';
 import { TEST_LOGINS } from './demoSeason';
 import { claimDevDatabase } from './devMarker';
 import { spawnExpo } from './expoCommand';
@@ -58,8 +58,10 @@ await runCommand(async () => {
     await Promise.all([server.stop(), metroEnded]);
   });
 
+  const appUrl = `http://${isForPhone ? host : 'localhost'}:${appPort}`;
+  await untilAnswering(`${appUrl}/status`);
   const logins = TEST_LOGINS.map(({ email, name, role }) => `    ${email.padEnd(24)}${name} (${role})`).join('\n');
   console.log(
-    `\nDancecard\n  App  http://${isForPhone ? host : 'localhost'}:${appPort}\n  API  ${server.url}\n  Test logins (codes are printed here):\n${logins}\n`,
+    `\nDancecard\n  App  ${appUrl}\n  API  ${server.url}\n  Test logins (codes are printed here):\n${logins}\n`,
   );
 });
