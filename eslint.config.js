@@ -47,6 +47,19 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['{domain,mobile}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "Literal[value=/[a-z]'[a-z]/], TemplateElement[value.raw=/[a-z]'[a-z]/]",
+          message: 'Words on screen take a curly apostrophe: ’',
+        },
+      ],
+    },
+  },
   { files: ['server/**', 'test/**', 'dev/server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -40,7 +40,7 @@ export function checkDeposit(
   { price, deposit }: Pick<Package, 'price' | 'deposit'>,
   field = 'deposit',
 ): Refusal | null {
-  return deposit > price ? refuseField(field, "The deposit can't be more than the price") : null;
+  return deposit > price ? refuseField(field, 'The deposit can’t be more than the price') : null;
 }
 
 export function servicesOf(description: string): string[] {

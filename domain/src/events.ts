@@ -156,7 +156,7 @@ export function checkHours({ startTime, endTime }: Hours): Refusal | null {
 
 /** A client chooses while the event is a draft. A provider can also correct the terms of a booking. */
 export function checkPackageChoice({ status }: { status: EventStatus }, role: Role): Refusal | null {
-  if (!isOpen(status)) return refuse('package_fixed', `The package of a ${status} booking can't be changed`);
+  if (!isOpen(status)) return refuse('package_fixed', `The package of a ${status} booking can’t be changed`);
   if (role === 'client' && status !== 'draft')
     return refuse('package_fixed', 'This event is booked. Message your DJ to change its package');
   return null;

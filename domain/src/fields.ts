@@ -18,7 +18,7 @@ export function optionalText(label: string, max: number): z.ZodString {
       (text) => text.length <= max || countCharacters(text) <= max,
       `${label} can be at most ${formatCount(max)} characters`,
     )
-    .refine((text) => Array.from(text).every(isStorable), `${label} contains a character that can't be saved`);
+    .refine((text) => Array.from(text).every(isStorable), `${label} contains a character that can’t be saved`);
 }
 
 export function requiredText(label: string, max: number): z.ZodString {

@@ -100,6 +100,6 @@ export function checkSongPlacement(placement: {
 
 /** For a moment or a dedication. `song` is the event's own entry with the chosen id, if it has one. */
 export function checkSongChoice(song: { list: SongList } | undefined): Refusal | null {
-  if (!song) return refuseField('songId', "That song isn't on this event's lists");
+  if (!song) return refuseField('songId', 'That song isn’t on this event’s lists');
   return song.list === 'dnp' ? refuse('song_conflict', `That song is on ${LIST_LABELS.dnp}`) : null;
 }

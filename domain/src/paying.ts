@@ -66,7 +66,7 @@ export function checkNewPayment(event: Payable, offer: Offer, role: Role, today:
     checkWithinBalance(event, offer.amountCents) ??
     checkKind(event, offer, role) ??
     checkCheckoutAmount(offer) ??
-    (isTooLate ? refuse('date_passed', "This event's date has passed. Choose a new date first") : null)
+    (isTooLate ? refuse('date_passed', 'This event’s date has passed. Choose a new date first') : null)
   );
 }
 
@@ -81,7 +81,7 @@ export function checkBesidePending({ balanceCents, pendingCents }: Ledger, amoun
 }
 
 export function closingNotice({ amountCents }: Checkout): string {
-  return `A payment of ${formatMoney(amountCents)} may be on its way. If it doesn't arrive, you can pay by card again in at most ${CHECKOUT_MINUTES} minutes`;
+  return `A payment of ${formatMoney(amountCents)} may be on its way. If it doesn’t arrive, you can pay by card again in at most ${CHECKOUT_MINUTES} minutes`;
 }
 
 /** An event has one checkout at a time. Asking for the same again resumes it. */

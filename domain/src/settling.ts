@@ -18,7 +18,7 @@ export function checkPaymentMove(event: Account, payment: Payment, move: Payment
   if (role === 'client' && move.state === 'confirmed') return refuse('forbidden', 'Only your DJ can confirm a payment');
   if (!isDecidable(payment)) {
     const why = isCheckoutMethod(payment.method) ? 'was taken by Square' : 'has a refund';
-    return refuse('payment_fixed', `This payment ${why}, so it can't be marked ${move.state}`);
+    return refuse('payment_fixed', `This payment ${why}, so it can’t be marked ${move.state}`);
   }
   if (payment.state === move.state) return null;
   const expected = role === 'client' ? 'pending' : (move.from ?? payment.state);
@@ -40,7 +40,7 @@ function isDisputed({ dispute }: Payment): boolean {
 export function checkSquareRefund(payment: Payment): Refusal | null {
   if (!isCheckoutMethod(payment.method))
     return refuse('not_via_square', 'Only a card or Square payment can be refunded through Square');
-  return isDisputed(payment) ? refuse('disputed', "Square can't refund a payment while it is disputed") : null;
+  return isDisputed(payment) ? refuse('disputed', 'Square can’t refund a payment while it is disputed') : null;
 }
 
 export function checkRefund(payment: Payment, { amountCents, viaSquare }: NewRefund): Refusal | null {

@@ -47,7 +47,7 @@ export function checkStatusMove(event: Movable, to: EventStatus, role: Role, tod
   }
   if (!statusMoves(event, role).includes(to)) return refuse('status_move', whyNot(event.status, to));
   if (to === 'completed' && today < event.date) {
-    return refuse('too_early', `This event can't be completed before ${formatDate(event.date, 'medium')}`);
+    return refuse('too_early', `This event can’t be completed before ${formatDate(event.date, 'medium')}`);
   }
   return null;
 }
@@ -56,7 +56,7 @@ function whyNot(from: EventStatus, to: EventStatus): string {
   if (from === to) return `This booking is already ${from === 'draft' ? 'a draft' : from}`;
   if (from === 'draft') return 'This booking is a draft until its deposit is made';
   if (from === 'confirmed' && to === 'cancelled') return 'This booking is confirmed. Message your DJ to cancel it';
-  return `A ${from} booking can't be marked ${to}`;
+  return `A ${from} booking can’t be marked ${to}`;
 }
 
 export const statusMoveSchema = z

@@ -19,7 +19,7 @@ export async function deliver(
   if (message) return message;
   live.reconnect();
   throw (await connection.probe())
-    ? new ApiError(408, { code: 'unacknowledged', message: "The server didn't confirm this message" })
+    ? new ApiError(408, { code: 'unacknowledged', message: 'The server didn’t confirm this message' })
     : noAnswer();
 }
 

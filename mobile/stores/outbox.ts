@@ -34,7 +34,7 @@ const FIRST_RETRY_MS = 500;
 const SLOWEST_RETRY_MS = 30_000;
 const STORAGE_FULL: Refusal = {
   code: 'storage',
-  message: "This phone couldn't store the change. Free some space and try again",
+  message: 'This phone couldn’t store the change. Free some space and try again',
 };
 
 export const isQueued = (entry: OutboxEntry): boolean => !entry.refusal;

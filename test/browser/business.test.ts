@@ -53,7 +53,7 @@ test('an edited package reaches a client’s open picker, and an inactive one le
   await booth.tap('Edit Golden');
   await booth.fill('Price ($)', '250');
   await booth.tap('Save');
-  await booth.see("The deposit can't be more than the price");
+  await booth.see('The deposit can’t be more than the price');
   await booth.fill('Price ($)', '1,650.50');
   await booth.fill('Hours included', '6.5');
   await booth.fill('Description', 'Fog machine\nDJ and MC');

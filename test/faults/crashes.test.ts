@@ -43,7 +43,7 @@ test('a server whose database connections are cut says so, recovers by itself, a
   await load.reach(50);
   link.cut();
   const { status, body } = await production.anonymous.get('/health');
-  expect([status, body.error.message]).toEqual([503, "The server can't reach its database. Try again in a moment"]);
+  expect([status, body.error.message]).toEqual([503, 'The server can’t reach its database. Try again in a moment']);
   link.restore();
   await load.reach(150);
   await withClient(production.databaseUrl, (admin) =>

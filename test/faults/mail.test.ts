@@ -25,7 +25,7 @@ test.each(['fail', 'hang'])(
     smtp.mode = mode;
     expect((await eventIn('requested', { client, dj: server.dj })).paidCents).toBe(30000);
     const { status, body } = await server.anonymous.post('/auth/code', { email });
-    expect([status, body.error.message]).toEqual([503, "We couldn't send your code. Try again in a moment"]);
+    expect([status, body.error.message]).toEqual([503, 'We couldn’t send your code. Try again in a moment']);
     await expect.poll(failedJobs).toBeGreaterThan(failedBefore);
 
     smtp.mode = 'answer';

@@ -22,15 +22,15 @@ export async function sendCode(services: Services, email: string, ip: string): P
     await mailer.send({
       to: email,
       subject: 'Your Dancecard sign-in code',
-      text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you didn't ask for it, ignore this mail.\n`,
+      text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you didn’t ask for it, ignore this mail.\n`,
     });
   } catch (error) {
     if (error instanceof AddressRefused)
-      enforce(refuseField('email', "We can't send mail to that address. Check its spelling"));
+      enforce(refuseField('email', 'We can’t send mail to that address. Check its spelling'));
     log.error({ err: error }, 'sign-in mail failed');
     await db.run('delete from sign_in_codes where email = $1', [email]);
     await rateLimits.giveBack('codesPerAddress', email);
-    throw unavailable("We couldn't send your code. Try again in a moment");
+    throw unavailable('We couldn’t send your code. Try again in a moment');
   }
 }
 

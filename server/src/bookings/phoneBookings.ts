@@ -12,7 +12,7 @@ import { announceChange, type LockedEvent } from './lockedEvent';
 export async function clientIdFor({ tx, now }: UserWork, email: string): Promise<string> {
   const user = await findOrCreateUser(tx, email, now);
   if (user.role === 'provider')
-    enforce(refuseField('clientEmail', "That address belongs to your staff. Enter the client's"));
+    enforce(refuseField('clientEmail', 'That address belongs to your staff. Enter the client’s'));
   return user.id;
 }
 
@@ -38,7 +38,7 @@ export function inviteClient(work: UserWork, event: LockedEvent): Promise<void> 
 export async function correctClient(work: UserWork, before: LockedEvent, clientId: string): Promise<LockedEvent> {
   if (clientId === before.clientId) return before;
   if (!before.bookedByProvider)
-    throw conflict('client_fixed', "The client made this booking, so it can't move to another address");
+    throw conflict('client_fixed', 'The client made this booking, so it can’t move to another address');
   const event = { ...before, clientId };
   await work.tx.run('update events set client_id = $2 where id = $1', [event.id, clientId]);
   await work.tx.run("update messages set read_at = null where event_id = $1 and sender_role = 'provider'", [event.id]);
@@ -46,7 +46,7 @@ export async function correctClient(work: UserWork, before: LockedEvent, clientI
   // The old account's app asks for the event again, is refused, and forgets it.
   announceChange(work, before);
   work.tx.afterCommit(() => work.services.live.admitOwner(event));
-  await recordActivity(work, event, "Client's e-mail address corrected", { screen: 'event' });
+  await recordActivity(work, event, 'Client’s e-mail address corrected', { screen: 'event' });
   await inviteClient(work, event);
   return event;
 }

@@ -44,7 +44,7 @@ export async function startCheckout(services: Services, actor: Actor, input: New
     // Nobody has been given the link, so nobody can pay it and the date can go free.
     await abandonCheckout(services, id, ({ url }) => !url);
     await services.rateLimits.giveBack('checkouts', actor.id);
-    throw unavailable("Square can't be reached, and nothing was charged. Try again, or pay another way");
+    throw unavailable('Square can’t be reached, and nothing was charged. Try again, or pay another way');
   }
   const checkout = await readCheckout(services.db, id);
   if (checkout.state !== 'open')

@@ -22,13 +22,13 @@ export function explainFailure(thrown: unknown, log: Logger): HttpError {
   if (failure.type === 'entity.too.large') return tooLarge(`The request can be at most ${MAX_BODY_BYTES / 1024} KB`);
   if (failure.type === 'entity.parse.failed') return invalid('The request body is not a valid JSON object');
   if (failure.status && failure.status < 500 && (failure instanceof URIError || 'expose' in failure)) {
-    return invalid(`The request can't be read: ${failure.message}`);
+    return invalid(`The request can’t be read: ${failure.message}`);
   }
   if (failure.code === UNIQUE_VIOLATION && failure.constraint?.endsWith('_pkey'))
     return conflict('id_taken', 'That id is already in use');
   log.error({ err: failure }, 'request failed');
   if (OUTAGE_CODE.test(failure.code ?? '') || OUTAGE_MESSAGE.test(failure.message)) {
-    return unavailable("The server can't reach its database. Try again in a moment");
+    return unavailable('The server can’t reach its database. Try again in a moment');
   }
   return new HttpError(500, { code: 'internal', message: 'Something went wrong on our side. Try again' });
 }

@@ -15,8 +15,8 @@ const OTHER_FILES: [opening: RegExp, what: string, advice: string][] = [
   [/^\xd0\xcf\x11\xe0/, 'an Excel or Word file', 'Save it as CSV (UTF-8).'],
   [/^(?:\x1f\x8b|Rar!\x1a|7z\xbc\xaf)/, 'a compressed archive', 'Unpack it and import the file inside.'],
   [/^(?:ID3[\x02-\x04]|fLaC|OggS|RIFF....(?:WAVE|AVI )|FORM....AIF|\0...ftyp|\xff\xfb)/s, 'audio or video', EXPORT],
-  [/^(?:vrsn\0|SQLite format 3)/, "a DJ program's own database", EXPORT],
-  [/^name {5}/, "Serato's text export", 'Export the history as CSV instead.'],
+  [/^(?:vrsn\0|SQLite format 3)/, 'a DJ program’s own database', EXPORT],
+  [/^name {5}/, 'Serato’s text export', 'Export the history as CSV instead.'],
   [/^\{\\rtf/, 'a rich text (RTF) document', PASTE],
   [/^(?:\[\s*)?\{\s*"/, 'a JSON file', EXPORT],
 ];
@@ -24,6 +24,6 @@ const OTHER_FILES: [opening: RegExp, what: string, advice: string][] = [
 export function refuseOtherFiles(firstBytes: Buffer): void {
   const opening = firstBytes.toString('latin1', 0, 32);
   for (const [pattern, what, advice] of OTHER_FILES) {
-    if (pattern.test(opening)) throw invalid(`This is ${what}, which we can't read songs from. ${advice}`);
+    if (pattern.test(opening)) throw invalid(`This is ${what}, which we can’t read songs from. ${advice}`);
   }
 }

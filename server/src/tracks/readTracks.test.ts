@@ -14,7 +14,7 @@ test.each([
   ['PK\x03\x04', 'Excel'],
   ['%PDF-1.7', 'a PDF'],
   ['ID3\x04\0', 'audio'],
-  ['name          playtime     deck\n-----', "Serato's text export"],
+  ['name          playtime     deck\n-----', 'Serato’s text export'],
   ['Title,Artist\nHalo,Beyonc\xe9\n', 'Save it as UTF-8'],
   ['H\0a\0l\0o\0', 'Save it as UTF-8'],
   ['Title,Artist\nSOS,ABBA\n"Halo,Bey', 'near row 3 is never closed'],

@@ -23,7 +23,7 @@ export const MAX_ENTRY_LENGTH = 256 * 1024;
 
 const LINE_BREAK = /\r\n|\r|\n/;
 const CONTROLS_AND_BOMS = /[\0-\x08\x0b\x0c\x0e-\x1f\ufeff\ufffe\uffff]/g;
-const DAMAGED = "This file's text is damaged or in an older encoding. Save it as UTF-8 and try again.";
+const DAMAGED = 'This file’s text is damaged or in an older encoding. Save it as UTF-8 and try again.';
 
 export function refuseLargeFile(bytes: number, maxBytes: number): void {
   const refusal = checkFileSize(bytes, maxBytes);

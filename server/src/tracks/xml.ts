@@ -17,7 +17,7 @@ export const isXml = (head: string): boolean =>
 function explainDamage({ message }: Error, line: number): Error {
   return invalid(
     message.includes('undefined entity')
-      ? `This XML file uses a custom entity on line ${line}, which we don't expand. Export it again.`
+      ? `This XML file uses a custom entity on line ${line}, which we don’t expand. Export it again.`
       : `This XML file is damaged on line ${line}. Export it again.`,
   );
 }
