@@ -22,7 +22,7 @@ export async function sendCode(services: Services, email: string, ip: string): P
     await mailer.send({
       to: email,
       subject: 'Your Dancecard sign-in code',
-      text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you didn’t ask for it, ignore this mail.\n`,
+      text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
     });
   } catch (error) {
     if (error instanceof AddressRefused)
