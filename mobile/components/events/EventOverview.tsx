@@ -49,7 +49,7 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
         <>
           <QueuedMark subject={event.id} />
           {!checkDetailsEditable(event) && (
-            <TextLink label="Edit" onPress={() => router.push(eventHref(event.id, 'edit'))} className="-mr-2" />
+            <TextLink label="Edit" onPress={() => router.push(eventHref(event.id, 'edit'))} />
           )}
         </>
       }

@@ -1,12 +1,11 @@
 import { LIST_LABELS, songNameSchema } from '@dancecard/domain/music';
 import { previewPlacement, songsOn, wantedSongs, type PickedSong } from '@dancecard/domain/songLists';
 import { useMemo, type ReactNode } from 'react';
-import { Field } from '@/components/ui';
+import { EditorSheet, Field } from '@/components/ui';
 import type { EditorProps } from '@/hooks/useEditor';
 import { useSimilarSongs } from '@/hooks/useSimilarSongs';
 import { useZodForm } from '@/hooks/useZodForm';
 import { toast } from '@/utils/toast';
-import { EditorSheet } from './EditorSheet';
 import { SongOffers, type Picking } from './SongOffers';
 
 /** For a song that search doesn't know. It starts with what was searched for. */

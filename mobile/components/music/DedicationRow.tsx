@@ -3,9 +3,8 @@ import type { Song } from '@dancecard/domain/music';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueuedMark } from '@/components/offline/QueuedMark';
-import { Icon, SongCover, SwipeRow, Text } from '@/components/ui';
+import { Icon, RowBody, SongCover, SwipeRow, Text } from '@/components/ui';
 import type { RowActions } from './planRows';
-import { RowBody } from './RowBody';
 import { SongLine } from './SongLine';
 
 interface Props extends RowActions<Dedication> {

@@ -4,11 +4,10 @@ import { LIST_IDEA_TAGS } from '@dancecard/domain/ideas';
 import { MAX_LENGTH } from '@dancecard/domain/limits';
 import { songOf } from '@dancecard/domain/songLists';
 import type { ReactNode } from 'react';
-import { Field } from '@/components/ui';
+import { EditorSheet, Field } from '@/components/ui';
 import type { EditorProps } from '@/hooks/useEditor';
 import { usePlanItems, type SongChoice } from '@/hooks/usePlanItems';
 import { useZodForm } from '@/hooks/useZodForm';
-import { EditorSheet } from './EditorSheet';
 import { SongField } from './SongField';
 
 const BLANK = { fromName: '', toName: '', message: '', songId: null };

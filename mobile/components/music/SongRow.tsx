@@ -2,8 +2,7 @@ import type { SongName } from '@dancecard/domain/songIdentity';
 import { formatSongLength } from '@dancecard/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SongCover, Text } from '@/components/ui';
-import { RowBody } from './RowBody';
+import { RowBody, SongCover, Text } from '@/components/ui';
 
 interface Props {
   song: SongName & { artworkUrl?: string | null; durationMs?: number | null };

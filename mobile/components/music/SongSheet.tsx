@@ -3,14 +3,13 @@ import { MAX_LENGTH } from '@dancecard/domain/limits';
 import { LIST_LABELS, songEditSchema, type Song, type SongEdit } from '@dancecard/domain/music';
 import { excerpt } from '@dancecard/domain/words';
 import type { ReactNode } from 'react';
-import { ChoiceChips, Field } from '@/components/ui';
+import { ChoiceChips, EditorSheet, Field } from '@/components/ui';
 import type { EditorProps } from '@/hooks/useEditor';
 import { useSongPrompts } from '@/hooks/useSongPrompts';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { changedFields } from '@/utils/changedFields';
 import { toast } from '@/utils/toast';
-import { EditorSheet } from './EditorSheet';
 import { LIST_OPTIONS } from './segments';
 
 interface Props extends EditorProps<Song> {

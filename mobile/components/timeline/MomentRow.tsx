@@ -4,10 +4,9 @@ import type { TimelineItem } from '@dancecard/domain/timeline';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RowActions } from '@/components/music/planRows';
-import { RowBody } from '@/components/music/RowBody';
 import { SongLine } from '@/components/music/SongLine';
 import { QueuedMark } from '@/components/offline/QueuedMark';
-import { Chip, IconButton, SwipeRow, Text } from '@/components/ui';
+import { Chip, IconButton, RowBody, SwipeRow, Text } from '@/components/ui';
 
 interface Props extends RowActions<TimelineItem> {
   moment: TimelineItem;

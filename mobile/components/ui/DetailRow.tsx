@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RowBody } from './RowBody';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -12,9 +12,11 @@ interface Props {
 }
 
 export function DetailRow({ label, value, stacked, onPress }: Props): ReactNode {
-  const row = `min-h-11 border-b border-hairline py-3 ${stacked ? 'gap-1' : 'flex-row gap-4'}`;
-  const content = (
-    <>
+  return (
+    <RowBody
+      onPress={onPress}
+      className={`min-h-11 border-b border-hairline py-3 ${stacked ? 'gap-1' : 'flex-row gap-4'}`}
+    >
       <Text variant="detail" tone="muted" className={stacked ? '' : 'max-w-[50%]'}>
         {label}
       </Text>
@@ -27,13 +29,6 @@ export function DetailRow({ label, value, stacked, onPress }: Props): ReactNode 
       >
         {value}
       </Text>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} className={row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View className={row}>{content}</View>
+    </RowBody>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { RowBody } from './RowBody';
 import { RowText, type RowWords } from './RowText';
-import { Touchable } from './Touchable';
 
 interface Props extends RowWords {
   icon?: IconName;
@@ -18,8 +18,6 @@ interface Props extends RowWords {
   onPress?(): void;
 }
 
-const row = 'min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5';
-
 export function ListRow({
   icon,
   leading,
@@ -30,29 +28,20 @@ export function ListRow({
   chevron = Boolean(onPress && !action),
   ...words
 }: Props): ReactNode {
-  const content = (
-    <>
-      {icon && (
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-quiet">
-          <Icon name={icon} tone="brand" />
-        </View>
-      )}
-      {leading}
-      <RowText {...words} lines={2} />
-      {trailing}
-      <Badge count={badge} />
-      {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
-    </>
-  );
   return (
     <View className="flex-row items-center border-b border-hairline">
-      {onPress ? (
-        <Touchable onPress={() => onPress()} className={row}>
-          {content}
-        </Touchable>
-      ) : (
-        <View className={row}>{content}</View>
-      )}
+      <RowBody onPress={onPress} className="min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5">
+        {icon && (
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-quiet">
+            <Icon name={icon} tone="brand" />
+          </View>
+        )}
+        {leading}
+        <RowText {...words} lines={2} />
+        {trailing}
+        <Badge count={badge} />
+        {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+      </RowBody>
       {action}
     </View>
   );

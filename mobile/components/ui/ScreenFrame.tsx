@@ -63,7 +63,7 @@ export function ScreenFrame({
               onPress={onBack ?? goBack}
             />
             <View className="flex-1">{barContent}</View>
-            <View className="shrink flex-row items-center gap-3">{actions}</View>
+            <View className="shrink flex-row items-center gap-5">{actions}</View>
           </View>
         )}
         {focused && notice}

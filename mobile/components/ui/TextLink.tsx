@@ -14,11 +14,12 @@ interface Props {
   'aria-label'?: string;
 }
 
+/** Its words line up with the margin, and its target reaches past them. */
 export function TextLink({ label, onPress, tone = 'brand', arrow, className = '', ...rest }: Props): ReactNode {
   return (
     <Touchable
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 shrink flex-row items-center justify-center gap-1 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
+      className={`-mx-2.5 min-h-11 shrink flex-row items-center justify-center gap-1 px-2.5 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
       <Text variant="detail" weight="medium" tone={tone} className="shrink">

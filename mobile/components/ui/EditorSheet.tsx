@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Sheet } from '@/components/ui';
 import type { ZodForm } from '@/hooks/useZodForm';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 
 interface Props {
   open: boolean;
