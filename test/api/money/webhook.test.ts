@@ -104,6 +104,17 @@ test.each(
   expect((await bookings.late.read()).dateConflict).toBe(false);
 });
 
+test('late money puts no conflict on the client who pays in time', async () => {
+  const late = await paidUnheard(await server.draft());
+  server.clock.advance({ minutes: 31 });
+  const punctual = await paidUnheard(await server.draft({ date: late.event.date }));
+  await deliverAll(server.square, [late.completed, punctual.completed]);
+  expect([await late.read(), await punctual.read()]).toMatchObject([
+    { paidCents: 30000, dateConflict: true },
+    { paidCents: 30000, dateConflict: false },
+  ]);
+});
+
 test('late money takes a date that is still free', async () => {
   const { event, read, completed } = await paidUnheard(await server.draft());
   server.clock.advance({ minutes: 31 });
