@@ -3,7 +3,6 @@ import type { NewSong, Song, SongList } from '@dancecard/domain/music';
 import { titleKey, type SongName } from '@dancecard/domain/songIdentity';
 import type { Queries } from '../platform/database';
 import type { Work } from '../platform/services';
-import { SONG_COLUMNS } from './musicColumns';
 import { releaseSongs } from './songUses';
 
 interface Surroundings {
@@ -33,19 +32,17 @@ function ownCover(publicUrl: string, artworkUrl?: string | null): string | null 
   return artworkUrl?.replace(/[\w-]+\.\w+$/, '') === `${publicUrl}/covers/` ? artworkUrl : null;
 }
 
-export function insertSong(
-  { services, tx, now }: Work,
-  eventId: string,
-  song: NewSong & { order: number },
-): Promise<Song> {
-  const { id = randomUUID(), list, title, artist, catalogId, durationMs, note = '', order } = song;
+export function insertSong({ services, tx, now }: Work, eventId: string, song: NewSong & { order: number }): Song {
+  const { id = randomUUID(), list, title, artist, catalogId = null, durationMs = null, note = '', order } = song;
   const cover = ownCover(services.publicUrl, song.artworkUrl);
-  return tx.one(
-    `insert into songs as s
+  const createdAt = now.toISOString();
+  tx.send(
+    `insert into songs
        (id, event_id, list, title, artist, title_key, catalog_id, artwork_url, duration_ms, note, sort_order, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) returning ${SONG_COLUMNS}`,
-    [id, eventId, list, title, artist, titleKey(title), catalogId, cover, durationMs, note, order, now],
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
+    [id, eventId, list, title, artist, titleKey(title), catalogId, cover, durationMs, note, order, createdAt],
   );
+  return { id, eventId, list, title, artist, catalogId, artworkUrl: cover, durationMs, note, order, createdAt };
 }
 
 export async function removeSongs(tx: Queries, eventId: string, songs: { id: string }[]): Promise<void> {

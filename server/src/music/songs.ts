@@ -39,7 +39,7 @@ export async function addSongs(work: UserWork, eventId: string, { list, songs }:
     if (refusal) skipped.push({ title: song.title, artist: song.artist, reason: refusal.message });
     else accepted.push({ ...song, list, order: orderAfter(lastOrder + accepted.length) });
   }
-  return { added: await Promise.all(accepted.map((song) => insertSong(work, eventId, song))), skipped };
+  return { added: accepted.map((song) => insertSong(work, eventId, song)), skipped };
 }
 
 export async function editSong(work: UserWork, eventId: string, id: string, edit: SongEdit): Promise<Song> {

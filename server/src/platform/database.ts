@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { BatchingSocket } from './batchingSocket';
 
 /** Each distinct text is prepared once per connection, so values always go in as parameters. */
 export interface Queries {
@@ -11,6 +12,8 @@ export interface Queries {
 }
 
 export interface Transaction extends Queries {
+  /** Doesn't wait, so a last statement shares its round trip with the commit. If it fails, so does the transaction. */
+  send(text: string, values: unknown[]): void;
   /** Effects run in order, and the transaction's caller waits for them. */
   afterCommit(effect: () => unknown): void;
 }
@@ -56,7 +59,11 @@ function queriesOn(connection: () => pg.Pool | pg.PoolClient): Queries {
 export function openDatabase(options: { url: string; timeZone: string; log: Pick<Logger, 'warn'> }): Database {
   const pool = new pg.Pool({
     connectionString: options.url,
-    options: `-c TimeZone=${options.timeZone} -c jit=off -c idle_in_transaction_session_timeout=120s`,
+    onConnect: (client) =>
+      client.query(
+        `set time zone ${pg.escapeLiteral(options.timeZone)}; set jit = off; set idle_in_transaction_session_timeout = '120s'`,
+      ),
+    stream: () => new BatchingSocket(),
     types,
     max: 12,
     pipeline: true,
@@ -77,7 +84,13 @@ export function openDatabase(options: { url: string; timeZone: string; log: Pick
       if (isOver) throw new Error('The transaction is over');
       return client;
     };
-    const tx: Transaction = { ...queriesOn(whileOpen), afterCommit: (effect) => void effects.push(effect) };
+    const queries = queriesOn(whileOpen);
+    let sendFailure: unknown;
+    const tx: Transaction = {
+      ...queries,
+      send: (text, values) => void queries.run(text, values).catch((error) => (sendFailure ??= error)),
+      afterCommit: (effect) => void effects.push(effect),
+    };
     let result: Result;
     try {
       [, result] = await Promise.all([client.query('begin'), work(tx)]).finally(() => (isOver = true));
@@ -89,7 +102,7 @@ export function openDatabase(options: { url: string; timeZone: string; log: Pick
         () => client.release(),
         () => client.release(true),
       );
-      throw error;
+      throw sendFailure ?? error;
     }
     for (const effect of effects) await effect();
     return result;

@@ -7,7 +7,7 @@ import express, {
   type RequestHandler,
   type Response,
 } from 'express';
-import helmet from 'helmet';
+import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { forbidden, notFound } from './errors';
 import { explainFailure } from './failures';
 import { oncePerKey } from './idempotency';
@@ -22,6 +22,13 @@ const BODY_READERS: Record<NonNullable<Route['body']>, RequestHandler[]> = {
   bytes: [express.raw(anyBody)],
   stream: [],
 };
+
+// Helmet's other headers are for pages and cookies. A reply that is a page brings its own policy.
+const SECURITY_HEADERS = [
+  contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } }),
+  strictTransportSecurity(),
+  xContentTypeOptions(),
+];
 
 export function bearerToken(authorization: string | undefined): string | undefined {
   return /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
@@ -76,7 +83,7 @@ export function createHttpApp(
   };
 
   const app = express().disable('x-powered-by').set('trust proxy', options.trustProxy);
-  app.use(helmet(), ...options.middleware);
+  app.use(...SECURITY_HEADERS, ...options.middleware);
   for (const { signature, access, handle, status = 200, body = 'json' } of routes) {
     const [method, path] = signature.split(' ') as [string, string];
     const readers = method === 'GET' ? [] : BODY_READERS[body];

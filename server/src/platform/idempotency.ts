@@ -25,7 +25,7 @@ export async function oncePerKey<Result>(
   );
   if (isFirst) {
     const result = await run(work);
-    await tx.run('update idempotency_keys set reply = $3 where user_id = $1 and key = $2', [
+    tx.send('update idempotency_keys set reply = $3 where user_id = $1 and key = $2', [
       actor.id,
       key,
       JSON.stringify(result),
