@@ -8,14 +8,14 @@ export async function pickFromSearch(phone, query, result) {
   await rowOf(phone, result).click();
 }
 
-/** Drags the row that shows `words` to the left, with a finger. */
-export async function swipeLeft(phone, words) {
+/** Drags the row that shows `words` to the left, with a finger. The full distance deletes it. */
+export async function swipeLeft(phone, words, distance = 210) {
   await phone.text(words).click({ trial: true });
   const { y, height } = await phone.text(words).boundingBox();
   const input = await phone.context.newCDPSession(phone.page);
   const touch = (type, x) =>
     input.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: y + height / 2 }] : [] });
   await touch('touchStart', 280);
-  for (let x = 265; x >= 130; x -= 15) await touch('touchMove', x);
+  for (let x = 265; x >= 280 - distance; x -= 15) await touch('touchMove', x);
   await touch('touchEnd');
 }
