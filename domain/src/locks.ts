@@ -1,6 +1,7 @@
 import type { Role } from './accounts';
 import { refuse, type Refusal } from './refusal';
-import type { EventStatus } from './status';
+import { isOpen, type EventStatus } from './status';
+import { formatDate } from './time';
 
 export const LOCK_HOURS = 48;
 
@@ -24,4 +25,17 @@ export function checkPlanEditable(
         )
       : null)
   );
+}
+
+/** "edits lock Jun 10", or for a provider "client edits locked". Null for an event that is over. */
+export function describeLock(
+  event: { status: EventStatus; locksAt: string | null; locksOn: string | null },
+  role: Role,
+  now: Date,
+): string | null {
+  if (!isOpen(event.status) || !event.locksOn) return null;
+  const edits = role === 'client' ? 'edits' : 'client edits';
+  return checkPlanEditable(event, 'client', now)
+    ? `${edits} locked`
+    : `${edits} lock ${formatDate(event.locksOn, 'short')}`;
 }

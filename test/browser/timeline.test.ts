@@ -82,7 +82,7 @@ test('moments at one time are reordered, edited, swiped away and brought back', 
   const { timeline } = await read();
   expect(timeline[0]).toMatchObject({ title: 'Speeches', notes: 'From the DJ, meanwhile' });
 
-  await swipeLeft(phone, 'Speeches');
+  await swipeLeft(phone, 'Speeches', 105);
   await phone.tap('Delete Speeches');
   await expect.poll(titles).toEqual(['First Dance']);
   await phone.tap('Undo');
@@ -105,7 +105,7 @@ test('12. Editing lock', async () => {
   await phone.page.waitForURL(`**${path}/chat`);
 
   const dj = await openApp(server.dj, `${path}/timeline`);
-  await dj.see('Locked for the client. You can still edit.');
+  await dj.see('You can edit · client edits locked');
   await addMoment(dj, 'Toasts', '19:30');
   await phone.page.goto(`${path}/timeline`);
   await phone.see('Toasts');

@@ -1,9 +1,7 @@
 import type { EventDetail } from '@dancecard/domain/events';
-import { checkPlanEditable } from '@dancecard/domain/locks';
+import { describeLock } from '@dancecard/domain/locks';
 import { formatMoney } from '@dancecard/domain/money';
 import type { EventPlace } from '@dancecard/domain/nextStep';
-import { isOpen } from '@dancecard/domain/status';
-import { formatDate } from '@dancecard/domain/time';
 import { countOf } from '@dancecard/domain/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,7 +13,7 @@ import { eventHref } from '@/utils/eventHref';
 
 const LIST_WORDS = { must: 'must-play', love: 'loved', dnp: 'banned' };
 
-const joined = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
+const joined = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
 function musicSummary({ songs, dedications }: EventDetail) {
   const counts = Object.entries(LIST_WORDS).map(([list, word]) => {
@@ -25,24 +23,17 @@ function musicSummary({ songs, dedications }: EventDetail) {
   return joined(...counts) || (dedications.length > 0 ? countOf(dedications.length, 'dedication') : 'No songs yet');
 }
 
-function lockSummary(event: EventDetail, isClient: boolean, now: Date) {
-  if (!isOpen(event.status) || !event.locksOn) return false;
-  const edits = isClient ? 'edits' : 'client edits';
-  const isLocked = checkPlanEditable(event, 'client', now) !== null;
-  return isLocked ? `${edits} locked` : `${edits} lock ${formatDate(event.locksOn, 'short')}`;
-}
-
 function paymentsSummary({ payments, pendingCents }: EventDetail) {
   if (payments.length === 0) return 'Nothing paid yet';
   return joined(countOf(payments.length, 'payment'), pendingCents > 0 && `${formatMoney(pendingCents)} pending`);
 }
 
 export function EventLinks({ event }: { event: EventDetail }): ReactNode {
-  const isClient = useAccount().role === 'client';
-  const lock = lockSummary(event, isClient, useNow());
+  const { role } = useAccount();
+  const lock = describeLock(event, role, useNow());
   const { timeline, unreadMessages } = event;
   const moments = timeline.length > 0 ? countOf(timeline.length, 'moment') : 'No moments';
-  const invitation = `Write to ${isClient ? 'your DJ' : event.clientName}`;
+  const invitation = `Write to ${role === 'client' ? 'your DJ' : event.clientName}`;
   const open = (place: EventPlace) => () => router.push(eventHref(event.id, place));
   return (
     <View>

@@ -1,17 +1,17 @@
 import type { EventRecord } from '@dancecard/domain/events';
-import { checkPlanEditable } from '@dancecard/domain/locks';
+import { describeLock } from '@dancecard/domain/locks';
 import type { Refusal } from '@dancecard/domain/refusal';
-import { isOpen } from '@dancecard/domain/status';
-import { formatDate } from '@dancecard/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner, Icon, Text, TextLink } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
+import { useNow } from '@/hooks/useNow';
 
 /** Announces the lock ahead, and explains it once it holds. */
 export function LockNotice({ event, lock }: { event: EventRecord; lock: Refusal | null }): ReactNode {
   const { role } = useAccount();
+  const words = describeLock(event, role, useNow());
   if (lock?.code === 'locked') {
     return (
       <View className="rounded-xl bg-warning-tint">
@@ -27,15 +27,12 @@ export function LockNotice({ event, lock }: { event: EventRecord; lock: Refusal 
     );
   }
   if (lock) return <Banner icon="lock-closed" message={lock.message} />;
-  if (!event.locksOn || !isOpen(event.status)) return null;
-
-  const isLockedForClient = checkPlanEditable(event, 'client', new Date()) !== null;
-  const ahead = `${role === 'client' ? 'Your' : 'The client’s'} edits lock ${formatDate(event.locksOn, 'short')}`;
+  if (!words) return null;
   return (
     <View className="-mt-2 flex-row items-center gap-1.5">
-      <Icon name={isLockedForClient ? 'lock-closed-outline' : 'lock-open-outline'} size={14} tone="muted" />
+      <Icon name="lock-open-outline" size={14} tone="muted" />
       <Text variant="detail" tone="muted" className="flex-1">
-        {isLockedForClient ? 'Locked for the client. You can still edit.' : ahead}
+        {role === 'client' ? `Your ${words}` : `You can edit · ${words}`}
       </Text>
     </View>
   );
