@@ -3,7 +3,8 @@ import type { Package, PackageEdit, SettingsEdit } from '@dancecard/domain/busin
 import type { DedicationEdit, NewDedication } from '@dancecard/domain/dedications';
 import type { EventEdit, NewEvent, PackageChoice } from '@dancecard/domain/events';
 import type { VersionChoice } from '@dancecard/domain/library';
-import type { NewSong, SongBatch, SongEdit } from '@dancecard/domain/music';
+import type { NewSong, SongBatch, SongBatchResult, SongEdit, SongList } from '@dancecard/domain/music';
+import { refuse, type Refusal } from '@dancecard/domain/refusal';
 import type { StatusMove } from '@dancecard/domain/status';
 import type { MomentEdit, NewMoment } from '@dancecard/domain/timeline';
 import type { WriteMethod } from '@/services/api';
@@ -18,7 +19,11 @@ export type PlanCommand =
   | ItemCommand<'song', NewSong, SongEdit>
   | ItemCommand<'dedication', NewDedication, DedicationEdit>
   | ItemCommand<'moment', NewMoment, MomentEdit>
-  | { type: 'song.addMany'; eventId: string; body: SongBatch & { songs: { id: string }[] } };
+  | {
+      type: 'song.addMany';
+      eventId: string;
+      body: { list: SongList; songs: (SongBatch['songs'][number] & { id: string })[] };
+    };
 
 /** `chosen` is the package as the user saw it, which the screens show until the server answers. */
 export type BookingCommand = { eventId: string } & (
@@ -60,6 +65,18 @@ export function eventIdOf(command: Command): string | undefined {
 export function touches(command: Command, subject: string): boolean {
   if (command.type === 'song.addMany' && command.body.songs.some((song) => song.id === subject)) return true;
   return command.type === `${subject}.edit` || Object.values(command).includes(subject);
+}
+
+/** The part of an accepted write that the server left out, as a write of its own, and why. */
+export function leftOutOf(command: Command, reply: unknown): { command: Command; refusal: Refusal } | null {
+  if (command.type !== 'song.addMany') return null;
+  const { added, skipped } = reply as SongBatchResult;
+  if (skipped.length === 0) return null;
+  const songs = command.body.songs.filter((song) => !added.some(({ id }) => id === song.id));
+  return {
+    command: { ...command, body: { ...command.body, songs } },
+    refusal: refuse('songs_left_out', [...new Set(skipped.map(({ reason }) => reason))].join('; ')),
+  };
 }
 
 const COLLECTIONS: Record<string, string> = { song: 'songs', dedication: 'dedications', moment: 'timeline' };

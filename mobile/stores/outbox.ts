@@ -1,7 +1,7 @@
 import type { Refusal } from '@dancecard/domain/refusal';
 import { createStore, type StoreApi } from 'zustand';
 import { ApiError } from '@/services/apiError';
-import type { Command } from './commands';
+import { leftOutOf, type Command } from './commands';
 import type { OutboxEntry, OutboxShelf } from './outboxShelf';
 
 export type Outcome =
@@ -76,11 +76,20 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
     for (const id of [...waitingForms.keys()]) if (!unsaved.has(id)) answerForm(id, { status: 'queued' });
   }
 
+  async function keepLeftOut(entry: OutboxEntry, reply: unknown): Promise<void> {
+    const leftOut = leftOutOf(entry.command, reply);
+    if (!leftOut || waitingForms.get(entry.id)?.isOpen()) return;
+    const refused = { ...entry, ...leftOut, id: newId(), label: describe(leftOut.command, []) };
+    store.setState({ entries: entries().flatMap((other) => (other === entry ? [entry, refused] : other)) });
+    if (entries().includes(refused)) await shelf.save(refused).catch(() => {});
+  }
+
   async function attempt(entry: OutboxEntry): Promise<'done' | 'later'> {
     try {
       const reply = await send(entry);
       if (isClosed) return 'later';
       await Promise.allSettled(sentListeners.map(async (listener) => listener(entry, reply)));
+      await keepLeftOut(entry, reply);
       await remove(entry.id);
       answerForm(entry.id, { status: 'sent', reply });
     } catch (error) {

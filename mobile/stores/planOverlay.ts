@@ -46,7 +46,7 @@ function addSong(event: EventDetail, { move, ...fields }: NewSong & Item, create
 export function applyToPlan(event: EventDetail, command: PlanCommand, queuedAt: string): EventDetail {
   if (command.type === 'song.addMany') {
     const { list, songs } = command.body;
-    return songs.reduce((plan, song) => addSong(plan, { ...song, id: song.id!, list }, queuedAt), event);
+    return songs.reduce((plan, song) => addSong(plan, { ...song, list }, queuedAt), event);
   }
   const { eventId, itemId: id } = command;
   const { songs, dedications, timeline } = event;

@@ -69,6 +69,24 @@ test('a song refused by the lock is dropped with a lasting message, and the writ
   expect([await saved(), await thread()]).toMatchObject([{ songs: [], guestCount: 99 }, ['Too late?']]);
 });
 
+test('the songs that the server leaves out of a queued import stay with a message, and can be tried again', async () => {
+  const songs = ['Waterloo', 'SOS'].map((title) => ({ id: randomUUID(), title, artist: 'ABBA' }));
+  phone.goOffline();
+  await phone.account.outbox.submit({ type: 'song.addMany', eventId: id, body: { list: 'must', songs } });
+  const ban = await server.dj.ok.post(`/events/${id}/songs`, { list: 'dnp', title: 'SOS', artist: 'ABBA' });
+  phone.goOnline();
+  await phone.drained();
+  await phone.restart();
+  expect(phone.entries).toMatchObject([
+    { label: 'Add 1 song to Must-Play', refusal: { message: 'Already on Do Not Play' } },
+  ]);
+  expect(typedTextOf(phone.entries[0].command)).toBe('SOS - ABBA');
+
+  await server.dj.ok.delete(`/events/${id}/songs/${ban.id}`);
+  phone.account.outbox.retry(phone.entries[0].id);
+  await expect.poll(saved).toMatchObject({ songs });
+});
+
 test('an acknowledgement is lost, the app restarts, and the send is replayed a week later: one message', async () => {
   phone.network.losesSocketReplies = true;
   phone.enqueue(say(id, 'Only once'));
