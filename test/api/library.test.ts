@@ -17,6 +17,12 @@ const titlesFound = async (q) => (await search(q)).map(({ title }) => title);
 const manyBy = (artist, length) => Array.from({ length }, (_, index) => ({ title: `Etude ${index}`, artist }));
 const quokka = { title: 'Quokka Quadrille', artist: 'Zydeco Zebras' };
 
+async function openStaffApp() {
+  const socket = await server.dj.socket();
+  onTestFinished(() => socket.close());
+  return () => socket.heard;
+}
+
 function startUpload(length) {
   const headers = { authorization: `Bearer ${server.dj.token}`, 'content-length': length };
   const upload = request(`${server.url}/library`, { method: 'PUT', headers }).on('error', () => {});
@@ -105,7 +111,14 @@ test('of two imports at once one wins whole, and searches meanwhile see exactly 
   expect(await titlesFound('zydeco zebras')).toEqual([{ 1200: 'Left', 1100: 'Right' }[library.trackCount]]);
 });
 
-test('the operator command imports a file named from where npm was started', async () => {
+test("a provider's open app hears of an import", async () => {
+  const heard = await openStaffApp();
+  await importTracks([quokka]);
+  await expect.poll(heard).toEqual([['business:changed']]);
+});
+
+test('the operator command imports a file named from where npm was started, and open apps hear of it', async () => {
+  const heard = await openStaffApp();
   const folder = await mkdtemp(join(tmpdir(), 'dancecard-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   await writeFile(join(folder, 'songs.csv'), 'Title,Artist\nNumbat Nocturne,Zydeco Zebras\n,Nobody\n');
@@ -118,4 +131,5 @@ test('the operator command imports a file named from where npm was started', asy
     stderr: expect.stringMatching(/^There is no file/),
   });
   expect(await titlesFound('zydeco zebras')).toEqual(['Numbat Nocturne']);
+  await expect.poll(heard).toEqual([['business:changed']]);
 });

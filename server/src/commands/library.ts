@@ -6,6 +6,7 @@ import { countOf } from '@dancecard/domain/words';
 import { replaceLibrary } from '../library/library';
 import { runCommand } from '../platform/command';
 import { openDatabase } from '../platform/database';
+import { createLive } from '../platform/live';
 import { createLog } from '../platform/logging';
 import { migrate } from '../platform/migrate';
 import { databaseSettings, readSettings } from '../platform/settings';
@@ -24,8 +25,10 @@ await runCommand(async () => {
 
   const file = await readTracks(createReadStream(path), MAX_IMPORT.library);
   await migrate(DATABASE_URL);
-  const db = openDatabase({ url: DATABASE_URL, timeZone: 'UTC', log: createLog('error') });
-  const { source, trackCount, skipped } = await db.transaction((tx) => replaceLibrary(tx, file, new Date()));
-  await db.pool.end();
+  const log = createLog('error');
+  const db = openDatabase({ url: DATABASE_URL, timeZone: 'UTC', log });
+  const live = createLive(DATABASE_URL, log);
+  const { source, trackCount, skipped } = await db.transaction((tx) => replaceLibrary(tx, live, file, new Date()));
+  await Promise.all([db.pool.end(), live.close()]);
   console.log([`Imported ${countOf(trackCount, 'track')} (${source})`, ...describeSkipped(skipped)].join('\n'));
 });

@@ -6,6 +6,7 @@ import { insertInBatches } from '../catalogue/batches';
 import { replaceSongs } from '../catalogue/songIndex';
 import { keysOfTitle } from '../catalogue/titles';
 import type { Queries, Transaction } from '../platform/database';
+import { STAFF_ROOM, type Live } from '../platform/live';
 import { takeLock } from '../platform/sql';
 import type { Track, TrackFile } from '../tracks/readTracks';
 
@@ -37,7 +38,7 @@ async function replaceFiles(tx: Transaction, tracks: Track[]): Promise<void> {
 }
 
 /** Everyone sees the old library until the transaction commits. Imports take turns. */
-export async function replaceLibrary(tx: Transaction, file: TrackFile, now: Date): Promise<LibraryImport> {
+export async function replaceLibrary(tx: Transaction, live: Live, file: TrackFile, now: Date): Promise<LibraryImport> {
   await takeLock(tx, 'library');
   const tracks = file.tracks.map(withVersionInTitle);
   await replaceFiles(tx, tracks);
@@ -48,6 +49,7 @@ export async function replaceLibrary(tx: Transaction, file: TrackFile, now: Date
      returning ${LIBRARY_COLUMNS}`,
     [file.source, tracks.length, now],
   );
+  tx.afterCommit(() => live.io.to(STAFF_ROOM).emit('business:changed'));
   return { ...library, skipped: file.skipped };
 }
 

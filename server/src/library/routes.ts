@@ -18,10 +18,10 @@ export const libraryRoutes: Route[] = [
   route(
     'PUT /library',
     'provider',
-    async ({ request, write }) => {
+    async ({ services, request, write }) => {
       // Read first, so that a slow upload holds no connection and no lock.
       const file = await readUpload(request, MAX_IMPORT.library);
-      return write(({ tx, now }) => replaceLibrary(tx, file, now));
+      return write(({ tx, now }) => replaceLibrary(tx, services.live, file, now));
     },
     { body: 'stream' },
   ),
