@@ -7,6 +7,7 @@ create table songs (
   artist text not null,
   title_key text not null,
   catalog_id text,
+  -- Relative to PUBLIC_URL, which may change.
   artwork_url text,
   duration_ms int,
   note text not null default '',

@@ -49,9 +49,9 @@ async function drain(http: HttpServer): Promise<void> {
 
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { databaseUrl, tokenSecret, trustProxy = 0, limits, catalogueFile, middleware = [], ...outside } = options;
-  const { clock, log, timeZone } = outside;
+  const { clock, log, timeZone, publicUrl } = outside;
   await migrate(databaseUrl);
-  const db = openDatabase({ url: databaseUrl, timeZone, log });
+  const db = openDatabase({ url: databaseUrl, timeZone, publicUrl, log });
   const services: Services = {
     ...outside,
     db,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { fileServer } from '../support/fileServer';
 import { AT_LAST, FIRST_DANCE, FOR_NANA, newPlan, numberedSongs, outcomeOf } from '../support/plans';
+import { startTestServer } from '../support/testServer';
 
 const server = fileServer();
 const start = async () => newPlan(await server.client());
@@ -146,14 +147,19 @@ test('a batch that fails part-way adds nothing', async () => {
   expect([outcomeOf(reply), await listsOf(plan)]).toEqual([[409, 'id_taken'], []]);
 });
 
-test('only our own covers are stored', async () => {
-  const { add } = await start();
+test('only our own covers are stored, and they follow the server to a new address', async () => {
+  const { add, path } = await start();
   const { publicUrl } = server.services;
   const own = `${publicUrl}/covers/3.svg`;
   const addresses = [own, `${publicUrl}.example.test/covers/3.svg`, `${publicUrl}/covers/../me.svg`, 'covers/3.svg'];
   const songs = numberedSongs(4).map((song, index) => ({ ...song, artworkUrl: addresses[index] }));
   const { added } = await add('songs/batch', { list: 'must', songs });
   expect(added.map((song) => song.artworkUrl)).toEqual([own, null, null, null]);
+
+  const moved = await startTestServer({ databaseUrl: server.databaseUrl });
+  onTestFinished(moved.stop);
+  const { songs: read } = await (await moved.provider()).ok.get(path);
+  expect(read[0].artworkUrl).toBe(`${moved.url}/covers/3.svg`);
 });
 
 test('a change is announced to the other side, and adds no line to the history', async () => {

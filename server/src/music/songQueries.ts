@@ -35,12 +35,13 @@ function ownCover(publicUrl: string, artworkUrl?: string | null): string | null 
 export function insertSong({ services, tx, now }: Work, eventId: string, song: NewSong & { order: number }): Song {
   const { id = randomUUID(), list, title, artist, catalogId = null, durationMs = null, note = '', order } = song;
   const cover = ownCover(services.publicUrl, song.artworkUrl);
+  const coverPath = cover?.slice(services.publicUrl.length);
   const createdAt = now.toISOString();
   tx.send(
     `insert into songs
        (id, event_id, list, title, artist, title_key, catalog_id, artwork_url, duration_ms, note, sort_order, created_at)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
-    [id, eventId, list, title, artist, titleKey(title), catalogId, cover, durationMs, note, order, createdAt],
+    [id, eventId, list, title, artist, titleKey(title), catalogId, coverPath, durationMs, note, order, createdAt],
   );
   return { id, eventId, list, title, artist, catalogId, artworkUrl: cover, durationMs, note, order, createdAt };
 }

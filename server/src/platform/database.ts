@@ -56,12 +56,19 @@ function queriesOn(connection: () => pg.Pool | pg.PoolClient): Queries {
 }
 
 /** Connections use the business's time zone, so SQL casts between wall-clock time and instants in it. */
-export function openDatabase(options: { url: string; timeZone: string; log: Pick<Logger, 'warn'> }): Database {
+export function openDatabase(options: {
+  url: string;
+  timeZone: string;
+  /** SQL reads it as `current_setting('dancecard.public_url')`. */
+  publicUrl?: string;
+  log: Pick<Logger, 'warn'>;
+}): Database {
   const pool = new pg.Pool({
     connectionString: options.url,
     onConnect: (client) =>
       client.query(
-        `set time zone ${pg.escapeLiteral(options.timeZone)}; set jit = off; set idle_in_transaction_session_timeout = '120s'`,
+        `set time zone ${pg.escapeLiteral(options.timeZone)}; set jit = off; set idle_in_transaction_session_timeout = '120s';
+         set dancecard.public_url = ${pg.escapeLiteral(options.publicUrl ?? '')}`,
       ),
     stream: () => new BatchingSocket(),
     types,
