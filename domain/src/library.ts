@@ -11,6 +11,7 @@ export function checkFileSize(bytes: number, maxBytes: number): Refusal | null {
 
 const SKIP_REASONS = {
   untitled: 'no title',
+  link: 'only a link',
   notMusic: 'not a song',
   sample: 'sample or loop',
   summaryRow: 'summary of the set',
@@ -66,11 +67,14 @@ export interface TrackVersion extends SongName {
 }
 
 export interface CrateSong extends CatalogueSong {
-  /** `several` asks the DJ to choose, also where the only version is another recording, such as a remix. */
-  status: 'found' | 'missing' | 'several';
+  /**
+   * `several` asks the DJ to choose, also where the only version is another recording, such as a remix. `banned` is a
+   * wanted song whose files Do Not Play covers under another name, such as its title alone.
+   */
+  status: 'found' | 'missing' | 'several' | 'banned';
   /** Closest first. */
   versions: TrackVersion[];
-  /** The version that is exported: the DJ's choice, or else the closest. Null when missing. */
+  /** The version that is exported: the DJ's choice, or else the closest. Null without any. */
   versionId: string | null;
 }
 

@@ -71,6 +71,35 @@ test('the playlist runs timeline, dedications, Must-Play, Love List, with each f
   expect((await plan.statuses()).map(([title]) => title)).toEqual(titles.toSpliced(4, 0, 'Banned'));
 });
 
+const macarena = { title: 'Macarena', artist: 'Los del Río' };
+const macarenaRemix = { ...macarena, title: 'Macarena (Club Remix)' };
+const singleLadies = { title: 'Single Ladies (Put a Ring on It)', artist: 'Beyoncé' };
+
+test.each([
+  ['a title alone', { title: 'Macarena' }, macarena, macarena, 'banned'],
+  ['a song without its subtitle', { title: 'Single Ladies', artist: 'Beyonce' }, singleLadies, singleLadies, 'banned'],
+  ['a song whose remix nobody named', macarena, { title: 'Macarena' }, macarenaRemix, 'banned'],
+  ['a song whose remix is wanted', macarena, macarenaRemix, macarenaRemix, 'found'],
+  ['a remix', macarenaRemix, macarena, macarena, 'found'],
+  ["another artist's song", tune('Macarena'), macarena, macarena, 'found'],
+])('a ban on %s', async (_, ban, wanted, file, status) => {
+  await importTracks([file]);
+  const plan = await newCrate();
+  await plan.add('dnp', ban);
+  await plan.add('must', wanted);
+  expect((await plan.get('crate')).songs).toMatchObject([{ status }]);
+  expect(await plan.paths()).toEqual(status === 'found' ? [pathOf(file)] : []);
+});
+
+test('the edition that was asked for goes before the most played, and a title alone waits for a choice', async () => {
+  await importTracks([{ ...tune('Yeah (Dirty)'), plays: 50 }, tune('Yeah [Clean]'), tune('Hello')]);
+  const plan = await newCrate();
+  await plan.add('must', tune('Yeah (Clean)'));
+  await plan.add('must', { title: 'Hello' });
+  expect((await plan.paths())[0]).toBe(pathOf(tune('Yeah [Clean]')));
+  expect((await plan.statuses())[1]).toEqual(['Hello', 'several', 1]);
+});
+
 test('the original is exported until a version is chosen, and the choice outlives a new import', async () => {
   await importTracks([remix, september]);
   const plan = await newCrate();

@@ -10,6 +10,7 @@ import { CrateSummary } from './CrateSummary';
 import { VersionSheet } from './VersionSheet';
 
 const SECTIONS: Record<CrateSong['status'], string> = {
+  banned: 'Left out: also on Do Not Play',
   missing: 'Missing',
   several: 'Choose a version',
   found: 'Ready to play',
@@ -47,7 +48,9 @@ export function CrateScreen({ event, crate: { library, songs } }: { event: Event
         title="Crate"
         subtitle={event.name}
         actions={library && <TextLink label="Library" onPress={openLibrary} />}
-        footer={songs.length > 0 && <CrateExports event={event} hasPlaylist={owned > 0} />}
+        footer={
+          songs.length > 0 && <CrateExports event={event} hasPlaylist={rows.some(({ versionId }) => versionId)} />
+        }
         list={{
           data: rows,
           ListEmptyComponent: empty,

@@ -1,8 +1,9 @@
 import { win32 } from 'node:path';
 import type { EventDetail } from '@dancecard/domain/events';
 import type { Crate, CrateSong, TrackVersion } from '@dancecard/domain/library';
-import type { Song, SongList } from '@dancecard/domain/music';
+import type { Song } from '@dancecard/domain/music';
 import { twinsOf } from '@dancecard/domain/songIdentity';
+import { songOf, songsOn } from '@dancecard/domain/songLists';
 import { readEventDetail } from '../bookings/eventQueries';
 import { lockEventHead } from '../bookings/lockedEvent';
 import { SONG_COLUMNS } from '../music/musicColumns';
@@ -26,9 +27,8 @@ export interface MatchedCrate {
 
 /** The timeline's songs in order, then those of dedications, Must-Play and Love List. */
 function wantedSongs({ songs, timeline, dedications }: EventDetail): Song[] {
-  const planned = [...timeline, ...dedications].flatMap(({ songId }) => songs.find(({ id }) => id === songId) ?? []);
-  const on = (list: SongList): Song[] => songs.filter((song) => song.list === list);
-  return [...new Set([...planned, ...on('must'), ...on('love')])].filter(({ list }) => list !== 'dnp');
+  const planned = [...timeline, ...dedications].flatMap((item) => songOf(item, { songs }) ?? []);
+  return [...new Set([...planned, ...songsOn('must', songs), ...songsOn('love', songs)])];
 }
 
 export async function matchCrate(services: Services, actor: Actor, eventId: string): Promise<MatchedCrate> {
@@ -41,12 +41,14 @@ export async function matchCrate(services: Services, actor: Actor, eventId: stri
   const entries = wantedSongs(event)
     .filter((song, _, wanted) => twinsOf(song, wanted)[0] === song)
     .map((song): CrateEntry => {
-      const versions = versionsOf(song);
+      const { versions, isBanned } = versionsOf(song);
       const choice = choices.find(({ songId }) => songId === song.id);
       const chosen = versions.find(({ id }) => id === choice?.versionId);
       const exported = chosen ?? versions[0];
-      const isSettled = chosen || (versions.length === 1 && exported?.isAsked);
-      return { song, versions, exported, status: !exported ? 'missing' : isSettled ? 'found' : 'several' };
+      if (!exported) return { song, versions, exported, status: isBanned ? 'banned' : 'missing' };
+      // "Hello" alone may not be the "Hello" that the DJ has.
+      const isSure = versions.length === 1 && exported.isAsked && (song.artist !== '' || exported.artist === '');
+      return { song, versions, exported, status: chosen || isSure ? 'found' : 'several' };
     });
   return { event, entries };
 }
@@ -71,7 +73,7 @@ export async function chooseVersion(work: Work, eventId: string, songId: string,
   const song = songs.find(({ id, list }) => id === songId && list !== 'dnp');
   if (!song) throw notFound('Song');
   const versionsOf = await fetchVersions(tx, songs);
-  if (!versionsOf(song).some(({ id }) => id === versionId)) {
+  if (!versionsOf(song).versions.some(({ id }) => id === versionId)) {
     throw conflict('version_gone', 'That version is no longer in your library');
   }
   await tx.run(
