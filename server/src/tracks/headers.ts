@@ -5,7 +5,8 @@ import { foldText } from '@dancecard/domain/songIdentity';
  * for one column, such as "Title" and "Track", the earlier one here wins.
  */
 const HEADERS = {
-  title: `track name, track title, song title, song name, title, song, trackname, titelname, tracktitel, songtitel,
+  title: `track name, track title, song title, song name, title, song, songs, song request, requested song,
+    song suggestion, trackname, titelname, tracktitel, songtitel,
     titel, lied, nom du titre, nom de la piste, titre du morceau, titre de la piste, titre, chanson, morceau,
     nombre de la canción, nombre de la pista, título de la pista, título de pista, título de la canción, título, canción,
     nome della traccia, nome traccia, nome del brano, titolo traccia, titolo della traccia, titolo del brano,
@@ -37,7 +38,8 @@ const HEADERS = {
     uri da faixa, låtens uri, parça uri, uri κομματιού, トラックURI, 曲目 URI, 歌 link, رابط الأغنية uri`,
   kind: `type, kind`,
   /** Never read, but a sign that a row is the header. */
-  other: `#, no, album, album name, genre, year, bpm, key, isrc, notes, comments, start time, playtime, deck`,
+  other: `#, no, album, album name, genre, year, bpm, key, isrc, notes, comments, start time, playtime, deck,
+    timestamp, guest, guest name, first name, your name`,
 };
 
 export type Column = keyof typeof HEADERS;
@@ -46,6 +48,9 @@ export type Columns = Partial<Record<Column, number>>;
 const MAX_HEADER_LENGTH = 100;
 /** Every translation of "Duration (ms)" names the unit. */
 const IN_MILLISECONDS = /[(（](?:ms|ミリ秒|毫秒|بالمللي ثانية)[)）]/i;
+
+/** A form's column for guests, such as "What song will get you dancing?". Beside it, "Name" is the guest's. */
+const ASKS_FOR_SONG = /\bsongs?\b.*\?\s*$|\bsong (?:request|suggestion)/i;
 
 export const headerKey = (name: string): string =>
   (name.length <= MAX_HEADER_LENGTH && foldText(name).replaceAll(' ', '')) || name.trim();
@@ -64,5 +69,8 @@ export function columnsOf(cells: string[]): Columns {
   });
   const columns: Columns = {};
   for (const { column, index } of found.sort((one, other) => one.rank - other.rank)) columns[column] ??= index;
+  const question = cells.findIndex((cell) => cell.length <= MAX_HEADER_LENGTH && ASKS_FOR_SONG.test(cell));
+  if (question >= 0 && found.length > 0 && headerKey(cells[columns.title ?? -1] ?? 'name') === 'name')
+    columns.title = question;
   return columns;
 }

@@ -1,10 +1,9 @@
 import { fromSeconds } from './numbers';
-import { nativePath } from './paths';
+import { isPath, MEDIA_FILE, nativePath } from './paths';
 import { linesOf, type TextFile } from './text';
 import type { Entry, TrackList } from './trackList';
 
 const DIRECTIVE = /^\s*#EXT(?:M3U|INF|VDJ)/i;
-const MEDIA_FILE = /\.(?:mp[34]|m4[apv]|aac|aiff?|wav|flac|ogg|opus|wma)$/i;
 const ENTITIES: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&apos;': "'" };
 
 /** It has M3U's directives, or nothing but file names. */
@@ -12,7 +11,7 @@ export function isM3u(firstLines: string[]): boolean {
   if (firstLines.some((line) => DIRECTIVE.test(line))) return true;
   const entries = firstLines.map((line) => line.trim()).filter((line) => line && !line.startsWith('#'));
   const isTable = firstLines.some((line) => /^#[,;\t]/.test(line));
-  return !isTable && entries.length > 0 && entries.slice(0, 10).every((line) => MEDIA_FILE.test(line));
+  return !isTable && entries.length > 0 && entries.slice(0, 10).every((line) => MEDIA_FILE.test(line) || isPath(line));
 }
 
 /** "#EXTINF:215,Artist - Title". Apple Music writes the title first, hence the other reading. */
@@ -20,7 +19,7 @@ function fromExtinf(line: string): Entry {
   const [, seconds, name = ''] = /^#EXTINF:?\s*([-\d.]*)(?:[^,]*,(.*))?/is.exec(line)!;
   const durationMs = fromSeconds(seconds);
   const dash = name.indexOf(' - ');
-  if (dash < 0) return { title: name, durationMs };
+  if (dash < 0 || isPath(name)) return { title: name, durationMs };
   const artist = name.slice(0, dash).trim();
   const title = name.slice(dash + 3);
   return { title, artist, durationMs, otherReadings: artist ? [{ title: artist, artist: title }] : undefined };

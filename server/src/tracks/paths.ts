@@ -7,6 +7,14 @@ const STREAM = /^\/*(?:[a-z][a-z\d+.-]+:\S|v4\/catalog\/)/i;
 /** Older iTunes on a Mac: "Macintosh HD:Users:dj:Song.mp3". */
 const COLON_PATH = /^([^:/\\]{2,})(:[^/\s][^\\]*\.\w{2,4})$/;
 const EXTENSION = /\.[a-z\d]{2,9}$/i;
+const FROM_ROOT = /^(?:file:|[a-z]:|~|\.\.?)?[\\/]{1,3}\p{L}.*[\\/]/iu;
+
+export const MEDIA_FILE = /\.(?:mp[34]|m4[apv]|aac|aiff?|wav|flac|ogg|opus|wma)$/i;
+
+/** Whether text that stands where a name belongs tells of folders. "AC/DC" doesn't. */
+export function isPath(text: string): boolean {
+  return FROM_ROOT.test(text) || (MEDIA_FILE.test(text) && /[\\/]/.test(text));
+}
 
 const onWindows = (path: string): string => path.replaceAll('/', '\\');
 

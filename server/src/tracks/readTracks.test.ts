@@ -107,3 +107,12 @@ test('any bytes give usable tracks or a refusal', async () => {
     { seed: 6, numRuns: 3000 },
   );
 });
+
+test.each([
+  '#EXTM3U\n#EXTINF:200,/Users/dj/ABBA - SOS.mp3\n/Users/dj/ABBA - SOS.mp3',
+  'https://radio.example/live\nC:\\Users\\dj\\ABBA - SOS.alac',
+  'Title,Artist\nMusic/dj/ABBA - SOS.mp3,',
+])('no name tells of the folders in %j', async (text) => {
+  const { tracks } = await readTracks([Buffer.from(text)], MAX_IMPORT.library);
+  expect(tracks).toMatchObject([{ title: 'ABBA - SOS', artist: '' }]);
+});

@@ -22,6 +22,11 @@ test.each([
   ['ragged rows', CLEAN.replace('4:21', '4:21,our song,really')],
   ['a total', `${CLEAN}Total,,7:56`],
   ['a column of guests', 'Name,Song,Artist,Time\nMaya,Halo,Beyoncé,261\nJo,September,"Earth, Wind & Fire",215s'],
+  ['a repeated header', CLEAN.replace('September', 'Title,Artist,Length\nSeptember')],
+  ...['Song Request', 'What song will get you dancing?'].map((question) => [
+    `guests' answers to "${question}"`,
+    `Name,${question},Artist,Time\nMaya,Halo,Beyoncé,261\nJo,September,"Earth, Wind & Fire",215`,
+  ]),
   [
     'Markdown',
     '| Song | Artist | Time |\n|---|:--|--:|\n| Halo | Beyoncé | 4:21 |\n| September | Earth, Wind & Fire | 3:35 |',

@@ -30,10 +30,10 @@ function toEntry(row: Row): Entry {
   };
 }
 
-async function* bodyOf(file: TextFile, { headerLines, dialect }: Layout): AsyncGenerator<string> {
+async function* bodyOf(file: TextFile, { header, headerLines, dialect }: Layout): AsyncGenerator<string> {
   let above = headerLines;
   for await (const lines of linesOf(file)) {
-    const body = lines.slice(above).filter((line) => !EMPTY_ROW.test(line));
+    const body = lines.slice(above).filter((line) => line !== header && !EMPTY_ROW.test(line));
     above = Math.max(0, above - lines.length);
     if (body.length > 0) yield `${(dialect.repair ? body.map(dialect.repair) : body).join('\n')}\n`;
   }

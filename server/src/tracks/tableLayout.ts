@@ -9,6 +9,8 @@ export interface Layout {
   columns: Columns;
   /** The header and whatever stands above it. Zero where there is none, and the columns' order is a guess. */
   headerLines: number;
+  /** The header's own line. Spreadsheets repeat it above each section. */
+  header: string | null;
   isQuoted: boolean;
 }
 
@@ -65,7 +67,8 @@ function isTable(lines: Line[]): boolean {
 
 function layoutOf({ cells, columns, delimiter, text, number }: Line): Layout {
   const dialect = dialectOf(cells, columns, delimiter);
-  return { dialect, delimiter, columns, headerLines: number, isQuoted: !dialect.unquoted || text.startsWith('"') };
+  const isQuoted = !dialect.unquoted || text.startsWith('"');
+  return { dialect, delimiter, columns, headerLines: number, header: number > 0 ? text : null, isQuoted };
 }
 
 /** How the file's table is laid out, or null where it is not a table. */

@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '@dancecard/domain/limits';
 import type { SongName } from '@dancecard/domain/songIdentity';
 import { countOf, excerpt } from '@dancecard/domain/words';
 import { tooLarge } from '../platform/errors';
-import { titleFromPath } from './paths';
+import { isPath, titleFromPath } from './paths';
 import { splitReadings } from './readings';
 
 export interface Track extends SongName {
@@ -27,8 +27,9 @@ const MAX_PATH_LENGTH = 4096;
 /** V8 keeps a substring as a view of its source, so without a copy the tracks would hold the whole file in memory. */
 const copyOf = (text: string): string => text && Buffer.from(text).toString();
 
+/** Names reach clients, so one that holds a path, as a bad tag may, loses its folders. */
 function tidy(text = ''): string {
-  const trimmed = text.trim();
+  const trimmed = (isPath(text.trim()) ? titleFromPath(text.trim()) : text).trim();
   const max = MAX_LENGTH.name;
   return copyOf(trimmed.length > max ? excerpt(trimmed.slice(0, 4 * max), max) : trimmed);
 }
@@ -73,6 +74,9 @@ export class TrackList {
   }
 
   whyEmpty(): string {
+    if (this.skipped.link) {
+      return "A link doesn't say what its songs are. Paste their names, or save the playlist as a CSV and choose that file.";
+    }
     return Object.keys(this.skipped).length > 0
       ? 'No songs found: this file holds only samples, podcasts or rows without a title'
       : 'No songs found. List one song a line, such as "September - Earth, Wind & Fire".';

@@ -17,6 +17,13 @@ test.each([
   ['Stand by Me - Ben E. King', 'Stand by Me', 'Ben E. King'],
   ['22 - Taylor Swift', '22', 'Taylor Swift'],
   ['3 - 9 to 5 - Dolly Parton', '9 to 5', 'Dolly Parton'],
+  ['a. Yeah! - Usher', 'Yeah!', 'Usher'],
+  ['First dance - At Last by Etta James', 'At Last', 'Etta James'],
+  ['Father/daughter dance - My Girl - The Temptations', 'My Girl', 'The Temptations'],
+  ['Last Dance - Donna Summer', 'Last Dance', 'Donna Summer'],
+  ['7:00 PM First dance: At Last - Etta James', 'At Last', 'Etta James'],
+  ['[03:12] At Last - Etta James', 'At Last', 'Etta James'],
+  ['4:44 - Jay-Z', '4:44', 'Jay-Z'],
   ['Ob-La-Di, Ob-La-Da', 'Ob-La-Di, Ob-La-Da', ''],
   ['Star Wars: Main Title - John Williams', 'Star Wars: Main Title', 'John Williams'],
   [`Boom by Royce Da 5'9"`, 'Boom', `Royce Da 5'9"`],
@@ -49,10 +56,21 @@ Slow ones:
 https://music.example/playlist/1`);
   expect(source).toBe('typed list');
   expect(tracks.map(({ title }) => title)).toEqual(['Hello, Goodbye', 'Name']);
-  expect(skipped).toEqual({ notMusic: 2, untitled: 1 });
+  expect(skipped).toEqual({ notMusic: 2, link: 1 });
 });
 
 test('a comma on every line does not make a table', async () => {
   const { tracks } = await read('Hello, Goodbye\nSeptember - Earth, Wind & Fire');
   expect(tracks.map(({ title }) => title)).toEqual(['Hello, Goodbye', 'September']);
+});
+
+test.each([
+  ['1 Halo\n2 - September\n3 9 to 5 - Dolly Parton', ['Halo', 'September', '9 to 5']],
+  ['1 Thing\n7 Rings\n22 - Taylor Swift', ['1 Thing', '7 Rings', '22']],
+])('a bare number is dropped only where it counts the lines: %j', async (text, titles) => {
+  expect((await read(text)).tracks.map(({ title }) => title)).toEqual(titles);
+});
+
+test('a link to a playlist is refused with what to do instead', async () => {
+  await expect(read('https://music.example/playlist/1')).rejects.toThrow(/link.*CSV/);
 });
