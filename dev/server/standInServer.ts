@@ -24,7 +24,7 @@ export interface StandInServer {
   stop(): Promise<void>;
 }
 
-export const RAISED_LIMITS = { codesPerAddress: 1e6, codesPerIp: 1e6, messages: 1e6, checkouts: 1e6 };
+export const RAISED_LIMITS = { codesPerAddress: 1e6, codesPerIp: 1e6, messages: 1e6, checkouts: 1e6, runSheets: 1e6 };
 
 // The app's web build is served from another port. Pages from anywhere else get no access.
 const allowLocalPages = cors({

@@ -3,10 +3,11 @@ import { renderRunSheet } from '@dancecard/server/runsheet/runSheet';
 import fc from 'fast-check';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
+import { RAISED_LIMITS } from '../../dev/server/standInServer';
 import { fileServer } from '../support/fileServer';
 import { goldenDraft } from '../support/scenarios';
 
-const server = fileServer();
+const server = fileServer({ limits: { ...RAISED_LIMITS, runSheets: 3 } });
 let client, event;
 beforeEach(async () => {
   client = await server.client();
@@ -50,6 +51,14 @@ test('an empty plan is a one-page download that says so', async () => {
   expect(headers.get('content-type')).toBe('application/pdf');
   expect(headers.get('content-disposition')).toBe('attachment; filename="Maya-Jordan-run-sheet.pdf"');
   expect(await readText()).toMatch(/No moments planned yet\..*No songs are banned\..*Page 1 of 1$/);
+});
+
+test('a user past their share of run sheets is told to wait, and others are not', async () => {
+  const replies = await Promise.all(
+    [client, client, client, client, server.dj].map((user) => user.get(`/events/${event.id}/run-sheet.pdf`)),
+  );
+  expect(replies.pop().status).toBe(200);
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429]);
 });
 
 test('names print in any script, and what no font has is marked', async () => {

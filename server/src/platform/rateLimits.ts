@@ -10,6 +10,7 @@ const LIMITS = {
   codesPerIp: { count: 60, seconds: HOUR, of: 'sign-in codes' },
   messages: { count: 120, seconds: 60, of: 'messages' },
   checkouts: { count: 20, seconds: HOUR, of: 'checkouts' },
+  runSheets: { count: 30, seconds: HOUR, of: 'run sheets' },
 };
 
 type LimitName = keyof typeof LIMITS;

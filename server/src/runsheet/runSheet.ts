@@ -70,9 +70,11 @@ export async function renderRunSheet(
   const about = `${excerpt(event.name, 40)} · Dancecard run sheet as of ${formatDate(today, 'medium')}`;
   for (const [index, rows] of pages.entries()) {
     if (index > 0) pdf.addPage();
-    for (const row of rows) drawRow(pdf, row);
+    for (const row of rows) {
+      drawRow(pdf, row);
+      await setImmediate();
+    }
     drawFooter(pdf, about, `Page ${index + 1} of ${pages.length}`);
-    await setImmediate();
   }
   pdf.end();
   return buffer(pdf);
