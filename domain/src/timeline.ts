@@ -26,7 +26,10 @@ export const momentSchema = z.object({
   order: orderField.optional(),
 });
 
-export const newMomentSchema = momentSchema.extend({ id: idField.optional() });
+export const newMomentSchema = momentSchema.extend({
+  id: idField.optional(),
+  durationMin: momentSchema.shape.durationMin.default(0),
+});
 export type NewMoment = z.infer<typeof newMomentSchema>;
 
 export const momentEditSchema = momentSchema.partial();

@@ -72,3 +72,8 @@ describe.each([
     expect((await read())[part]).toHaveLength(maxCount);
   });
 });
+
+test('a title and a time are enough for a moment', async () => {
+  const { add } = await newPlan(await server.client());
+  expect(await add('timeline', { title: 'Toasts', time: '19:30' })).toMatchObject({ durationMin: 0, notes: '' });
+});
