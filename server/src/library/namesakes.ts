@@ -6,10 +6,17 @@ const MAX_PER_TITLE = 500;
 
 export interface KeyedName extends SongName, TitleKeys {
   artistKeys: string[];
+  /** Its brackets are part of the title, and don't name a remix or the like. */
+  hasSubtitle: boolean;
+}
+
+function keyed<Name extends SongName & TitleKeys>(name: Name): Name & KeyedName {
+  const hasSubtitle = name.baseKey !== name.titleKey && !namesOtherRecording(name.title);
+  return Object.assign(name, { artistKeys: leadArtistKeys(name.artist), hasSubtitle });
 }
 
 export function keyedName({ title, artist }: SongName): KeyedName {
-  return { title, artist, artistKeys: leadArtistKeys(artist), ...keysOfTitle(title) };
+  return keyed({ title, artist, ...keysOfTitle(title) });
 }
 
 export function shareLeadArtist(one: KeyedName, other: KeyedName): boolean {
@@ -19,7 +26,7 @@ export function shareLeadArtist(one: KeyedName, other: KeyedName): boolean {
 /** Equal titles, or the same title with and without its subtitle. */
 export function shareTitle(one: KeyedName, other: KeyedName): boolean {
   const addsSubtitle = (long: KeyedName, short: KeyedName): boolean =>
-    long.baseKey === short.titleKey && !namesOtherRecording(long.title);
+    long.hasSubtitle && long.baseKey === short.titleKey;
   return one.titleKey === other.titleKey || addsSubtitle(one, other) || addsSubtitle(other, one);
 }
 
@@ -42,7 +49,7 @@ export async function fetchNamesakes<Row extends SongName>(
   const byKey = new Map<string, (Row & KeyedName)[]>();
   for (const row of rows) {
     if (!byKey.has(row.key)) byKey.set(row.key, []);
-    byKey.get(row.key)!.push(Object.assign(row, { artistKeys: leadArtistKeys(row.artist) }));
+    byKey.get(row.key)!.push(keyed(row));
   }
   return (name) => keysOf(name).flatMap((key) => byKey.get(key) ?? []);
 }

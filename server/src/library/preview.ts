@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PlaylistPreview } from '@dancecard/domain/library';
 import type { SongName } from '@dancecard/domain/songIdentity';
 import { batchesOf } from '../catalogue/batches';
@@ -12,6 +13,7 @@ type Namesake = KnownSong & KeyedName;
 type Match = KnownSong | undefined;
 
 const TRACKS_PER_QUERY = 1000;
+const TRACKS_PER_TURN = 50;
 /** Each costs a search. */
 const MAX_SECOND_LOOKS = 50;
 const SEARCHES_AT_ONCE = 3;
@@ -33,10 +35,22 @@ function matchName(name: KeyedName, namesakes: Namesake[], isTyped: boolean): Ma
   return isOneSong ? preferCatalogue(fitting) : undefined;
 }
 
+/** Other requests get a turn now and then, since a typed line may have many readings and a title many namesakes. */
+async function mapInTurns<Item, Result>(items: Item[], map: (item: Item) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const batch of batchesOf(items, TRACKS_PER_TURN)) {
+    results.push(...batch.map(map));
+    await setImmediate();
+  }
+  return results;
+}
+
 async function matchAsWritten(db: Queries, tracks: Track[], isTyped: boolean): Promise<Match[]> {
-  const readings = tracks.map((track) => readingsOf(track).map(keyedName));
+  const readings = await mapInTurns(tracks, (track) => readingsOf(track).map(keyedName));
   const namesakesOf = await fetchNamesakes<KnownSong>(db, KNOWN_SONGS, readings.flat());
-  return readings.map((names) => names.map((name) => matchName(name, namesakesOf(name), isTyped)).find(Boolean));
+  return mapInTurns(readings, (names) =>
+    names.map((name) => matchName(name, namesakesOf(name), isTyped)).find(Boolean),
+  );
 }
 
 /** A doubtful track gets no match: kept as a custom song it loses nothing, while a wrong match gets played. */

@@ -27,16 +27,19 @@ const isRecordingOf = (song: KeyedName, file: KeyedName): boolean =>
 const mayBeBy = (song: KeyedName, file: KeyedName): boolean =>
   !song.artist || !file.artist || shareLeadArtist(song, file) || mentions(file.artist, song.artist);
 
-function closestTo(song: SongName): (a: Omit<Version, 'id'>, b: Omit<Version, 'id'>) => number {
-  // "(Clean)" and "(Taylor's Version)" don't make another song, but they say which file is meant.
-  const edition = foldText(song.title.replace(plainTitle(song.title), ''));
-  const isThatEdition = ({ title }: SongName): number => Number(foldText(title).includes(edition));
-  return (a, b) =>
+interface Candidate extends Pick<Version, 'isAsked'> {
+  file: LibraryFile;
+  isAskedEdition: boolean;
+}
+
+function closestFirst(a: Candidate, b: Candidate): number {
+  return (
     Number(b.isAsked) - Number(a.isAsked) ||
-    isThatEdition(b) - isThatEdition(a) ||
-    b.popularity - a.popularity ||
-    a.title.length - b.title.length ||
-    (a.path < b.path ? -1 : 1);
+    Number(b.isAskedEdition) - Number(a.isAskedEdition) ||
+    b.file.popularity - a.file.popularity ||
+    a.file.title.length - b.file.title.length ||
+    (a.file.path < b.file.path ? -1 : 1)
+  );
 }
 
 /** A song's files, closest first. `isBanned` where it has some, and Do Not Play covers them all. */
@@ -46,24 +49,31 @@ type VersionsOf = (song: Song) => { versions: Version[]; isBanned: boolean };
 export async function fetchVersions(db: Queries, songs: Song[]): Promise<VersionsOf> {
   const namesakesOf = await fetchNamesakes<LibraryFile>(db, FILES, songs.map(keyedName));
 
-  function filesOf(song: Song): Omit<Version, 'id'>[] {
+  function candidatesFor(song: Song): Candidate[] {
     const name = keyedName(song);
-    const files = namesakesOf(name).filter((file) => mayBeBy(name, file));
-    return files.map((file) => ({ ...file, isAsked: isRecordingOf(name, file) }));
+    // "(Clean)" and "(Taylor's Version)" don't make another song, but they say which file is meant.
+    const edition = foldText(song.title.replace(plainTitle(song.title), ''));
+    return namesakesOf(name)
+      .filter((file) => mayBeBy(name, file))
+      .map((file) => ({
+        file,
+        isAsked: isRecordingOf(name, file),
+        isAskedEdition: edition !== '' && foldText(file.title).includes(edition),
+      }));
   }
 
-  const nearBans = songsOn('dnp', songs).flatMap(filesOf);
-  const bannedPaths = new Set(nearBans.flatMap(({ path, isAsked }) => (isAsked ? path : [])));
-  const doubtfulPaths = new Set(nearBans.map(({ path }) => path));
+  const nearBans = songsOn('dnp', songs).flatMap(candidatesFor);
+  const bannedPaths = new Set(nearBans.flatMap(({ file, isAsked }) => (isAsked ? file.path : [])));
+  const doubtfulPaths = new Set(nearBans.map(({ file }) => file.path));
   return (song) => {
-    const files = filesOf(song);
-    const versions = files
+    const candidates = candidatesFor(song);
+    const versions = candidates
       // A remix of a banned song is played only when it was asked for by name.
-      .filter(({ path, isAsked }) => !(isAsked && song.artist ? bannedPaths : doubtfulPaths).has(path))
-      .sort(closestTo(song))
-      .filter((file, index, sorted) => sorted.findIndex(({ path }) => path === file.path) === index)
+      .filter(({ file, isAsked }) => !(isAsked && song.artist ? bannedPaths : doubtfulPaths).has(file.path))
+      .sort(closestFirst)
       .slice(0, MAX_VERSIONS)
-      .map((file) => ({ ...file, id: stableId(file.path) }));
-    return { versions, isBanned: files.length > 0 && versions.length === 0 };
+      .map(({ file, isAsked }) => ({ ...file, isAsked, id: stableId(file.path) }))
+      .filter((version, index, all) => all.findIndex(({ id }) => id === version.id) === index);
+    return { versions, isBanned: candidates.length > 0 && versions.length === 0 };
   };
 }

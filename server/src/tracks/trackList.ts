@@ -22,6 +22,7 @@ export interface Track extends SongName {
 export type Entry = Partial<Track> & { skip?: SkipReason };
 
 const NO_READINGS: readonly SongName[] = [];
+const MAX_OTHER_READINGS = 8;
 const MAX_PATH_LENGTH = 4096;
 
 /** V8 keeps a substring as a view of its source, so without a copy the tracks would hold the whole file in memory. */
@@ -63,7 +64,7 @@ export class TrackList {
       path,
       popularity: entry.popularity ?? null,
       version: tidy(entry.version),
-      otherReadings: readings.length > 0 ? readings.map(tidyName) : NO_READINGS,
+      otherReadings: readings.length > 0 ? readings.slice(0, MAX_OTHER_READINGS).map(tidyName) : NO_READINGS,
     };
     this.tracks.push(track);
     return track;
