@@ -6,7 +6,7 @@ import { foldText } from '@dancecard/domain/songIdentity';
  */
 const HEADERS = {
   title: `track name, track title, song title, song name, title, song, songs, song request, requested song,
-    song suggestion, trackname, titelname, tracktitel, songtitel,
+    song suggestion, song & artist, title & artist, trackname, titelname, tracktitel, songtitel,
     titel, lied, nom du titre, nom de la piste, titre du morceau, titre de la piste, titre, chanson, morceau,
     nombre de la canción, nombre de la pista, título de la pista, título de pista, título de la canción, título, canción,
     nome della traccia, nome traccia, nome del brano, titolo traccia, titolo della traccia, titolo del brano,
@@ -16,7 +16,8 @@ const HEADERS = {
     曲目名称, 曲目名稱, اسم الأغنية, title of song, name of song,
     音轨标题, 标题, 標題, 트랙 제목, 곡명, 제목, name, nom, nombre, nome, naam, namn, navn, nimi, nazwa, název, 名前, 名称, 名稱,
     이름, track`,
-  artist: `artist name(s), artist name, artist names, artist, artists, artist(s), track artist, song artist, artist/band, performer,
+  artist: `artist name(s), artist name, artist names, artist, artists, artist(s), track artist, song artist, artist/band,
+    band/artist, artist or band, artist/group, artist/singer, performer, performed by,
     singer, band, künstlername(n), künstlername, künstler, künstler:in, interpret, interpret:in, nom(s) de l'artiste,
     nom de l'artiste, artiste, interprète, nombre(s) del artista, nombre del artista, artista, artistas, cantante,
     nome dell'artista, nome artista, naam van artiest, artiestnaam, artiest, nome(s) do artista, nome do artista,

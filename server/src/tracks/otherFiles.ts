@@ -17,6 +17,7 @@ const OTHER_FILES: [opening: RegExp, what: string, advice: string][] = [
   [/^(?:ID3[\x02-\x04]|fLaC|OggS|RIFF....(?:WAVE|AVI )|FORM....AIF|\0...ftyp|\xff\xfb)/s, 'audio or video', EXPORT],
   [/^(?:vrsn\0|SQLite format 3)/, 'a DJ program’s own database', EXPORT],
   [/^name {5}/, 'Serato’s text export', 'Export the history as CSV instead.'],
+  [/^\[playlist\]\s+\w+=/i, 'a PLS playlist', EXPORT],
   [/^\{\\rtf/, 'a rich text (RTF) document', PASTE],
   [/^(?:\[\s*)?\{\s*"/, 'a JSON file', EXPORT],
 ];

@@ -12,6 +12,7 @@ test.each([
   ['\x89PNG\r\n', 'a photo'],
   ['\0\0\0\x18ftypheic', 'a photo'],
   ['PK\x03\x04', 'Excel'],
+  ['[playlist]\r\nFile1=/Music/a.mp3', 'a PLS playlist'],
   ['%PDF-1.7', 'a PDF'],
   ['ID3\x04\0', 'audio'],
   ['name          playtime     deck\n-----', 'Serato’s text export'],

@@ -47,6 +47,7 @@ test.each([
   'Nome da faixa,Nome(s) do artista,Duração da faixa (ms)',
   'トラック名,アーティスト名,トラックの長さ（ミリ秒）',
   'track_name,artists,duration_ms',
+  'Song Title,Artist or Band,Milliseconds',
 ])('the header %s is understood', async (header) => {
   expect(rowsOf(await read(`${header}\nHer Majesty,The Beatles,25000`))).toEqual([
     ['Her Majesty', 'The Beatles', 25_000],

@@ -24,6 +24,7 @@ interface Line {
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const MAX_COLUMNS = 200;
+const LIST_ITEM = /^\s*(?:\d+[.)]|[-*•])\s/;
 
 function split(text: string, delimiter: string): string[] {
   if (!text.includes('"')) return text.split(delimiter);
@@ -51,7 +52,7 @@ function isHeader(line: Line, index: number, lines: Line[]): boolean {
   if (knownColumns(line) > 1) return true;
   const width = line.cells.length;
   return width === 1
-    ? index === 0 && !/^#|:\s*$/.test(line.text)
+    ? index === 0 && !/^#|:\s*$/.test(line.text) && !LIST_ITEM.test(lines[1]?.text ?? '')
     : lines.slice(0, index).every(({ cells }) => cells.length < width);
 }
 

@@ -74,3 +74,10 @@ test.each([
 test('a link to a playlist is refused with what to do instead', async () => {
   await expect(read('https://music.example/playlist/1')).rejects.toThrow(/link.*CSV/);
 });
+
+test.each(['Songs', 'Song/Artist', 'Song & Artist'])(
+  '"%s" above a numbered list is only a heading',
+  async (heading) => {
+    expect((await read(`${heading}\n1. At Last - Etta James`)).tracks).toMatchObject([{ title: 'At Last' }]);
+  },
+);

@@ -4,7 +4,8 @@ import { linesOf, type TextFile } from './text';
 import type { Entry, TrackList } from './trackList';
 
 const MAX_LINE_LENGTH = 1000;
-const HEADING = /^#+\s|^```|:\**$|^[-=_*~\s]{3,}$|^(?:song|title|artist) [-–—] (?:song|title|artist)$/i;
+const HEADING =
+  /^#+\s|^```|:\**$|^[-=_*~\s]{3,}$|^(?:song|title|artist)s?(?: ?(?:[-–—/&]|and) ?(?:song|title|artist))?$/i;
 const BULLET =
   /^(?:[-*+>–—]\s+|-(?=\p{L})|[•◦▪●‣·☐☑✓✔]\s*|#?\(?\d{1,4}(?:[.)](?!\d)|:\s)\s*|#\d+\s+|\d+\t)?(?:\[[ x]\]\s*)?/iu;
 const BARE_NUMBER = /^(\d{1,4})(?: ?[-–])? +/;
