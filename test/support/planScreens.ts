@@ -16,6 +16,9 @@ export async function swipeLeft(phone, words, distance = 210) {
   const touch = (type, x) =>
     input.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: y + height / 2 }] : [] });
   await touch('touchStart', 280);
-  for (let x = 265; x >= 280 - distance; x -= 15) await touch('touchMove', x);
+  for (let x = 265; x >= 280 - distance; x -= 15) {
+    await touch('touchMove', x);
+    if (x === 205) await phone.see('Delete');
+  }
   await touch('touchEnd');
 }

@@ -76,7 +76,7 @@ export class TrackList {
 
   whyEmpty(): string {
     if (this.skipped.link) {
-      return "A link doesn't say what its songs are. Paste their names, or save the playlist as a CSV and choose that file.";
+      return 'A link doesn’t say what its songs are. Paste their names, or save the playlist as a CSV and choose that file.';
     }
     return Object.keys(this.skipped).length > 0
       ? 'No songs found: this file holds only samples, podcasts or rows without a title'
