@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { ledgerOf } from './ledger';
-import { amountDue, checkNewPayment, pendingInTheWay, suggestedCents } from './paying';
+import { amountDue, amountToRecord, checkNewPayment, pendingInTheWay, suggestedCents } from './paying';
 import { venmoLink } from './paymentWords';
 
 /** A requested Golden event, with payments written as "pending deposit 300". */
@@ -31,6 +31,16 @@ test.each([
 ])('after %j the Pay sheet asks for a %s of $%i', (lines, kind, dollars) => {
   const event = golden(lines);
   expect([amountDue(event).kind, suggestedCents(event, event.payments)]).toEqual([kind, dollars * 100]);
+});
+
+test.each([
+  [['pending deposit 300'], 'deposit', 300],
+  [['confirmed deposit 100', 'pending deposit 200'], 'deposit', 200],
+  [['confirmed deposit 300', 'pending balance 500'], 'balance', 700],
+])('after %j a provider records a %s, of $%i unless they say otherwise', (lines, kind, dollars) => {
+  const [event, due] = [golden(lines), { kind, amountCents: dollars * 100 }];
+  expect(amountToRecord(event)).toEqual(due);
+  expect(checkNewPayment(event, { ...due, method: 'cash' }, 'provider', '2027-01-08')).toBeNull();
 });
 
 test.each([

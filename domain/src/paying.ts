@@ -29,6 +29,12 @@ export function amountDue(event: Payable): Pick<Payment, 'kind' | 'amountCents'>
   return { kind: 'balance', amountCents: Math.max(0, event.balanceCents - event.pendingCents) };
 }
 
+/** Money in the provider's hand is the deposit until that has arrived, so the date never rests on a promise it replaces. */
+export function amountToRecord(event: Payable): Pick<Payment, 'kind' | 'amountCents'> {
+  const unpaid = amountDue({ ...event, pendingCents: 0 });
+  return unpaid.kind === 'deposit' ? unpaid : amountDue(event);
+}
+
 export function checkPayable(event: Payable): Refusal | null {
   if (isCalledOff(event.status)) return refuse('nothing_owed', `Nothing is owed on a ${event.status} booking`);
   if (!event.packageId) return refuse('no_package', 'Choose a package first');

@@ -1,8 +1,8 @@
 import { formatDollars, formatMoney } from '@dancecard/domain/money';
-import { amountDue, checkWithinBalance } from '@dancecard/domain/paying';
+import { amountToRecord, checkWithinBalance } from '@dancecard/domain/paying';
 import { METHOD_LABELS, OFF_APP_METHODS, recordFormSchema, type OffAppMethod } from '@dancecard/domain/payments';
 import { refuseField } from '@dancecard/domain/refusal';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner, ChoiceChips, Field, Sheet, SwitchRow } from '@/components/ui';
 import { useCreateOnce } from '@/hooks/useCreateOnce';
 import { useOverbook } from '@/hooks/useOverbook';
@@ -16,7 +16,8 @@ import { SubmitMoney } from './SubmitMoney';
 const METHODS = OFF_APP_METHODS.map((value) => ({ value, label: METHOD_LABELS[value] }));
 
 export function RecordPaymentSheet({ event, open, onClose }: PaySheetProps): ReactNode {
-  const { kind, amountCents: dueCents } = amountDue(event);
+  // As it was on opening, so a deposit that a colleague records meanwhile is refused, not counted again as balance.
+  const [{ kind, amountCents: dueCents }] = useState(() => amountToRecord(event));
   const { write } = usePayments(event.id);
   const withOverbooking = useOverbook();
   const createOnce = useCreateOnce(event.payments, () => {
