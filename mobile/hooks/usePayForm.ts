@@ -7,10 +7,13 @@ import {
   checkNewPayment,
   pendingInTheWay,
   suggestedCents,
+  takesDate,
 } from '@dancecard/domain/paying';
 import { isCheckoutMethod, paymentFormSchema, type PaymentMethod } from '@dancecard/domain/payments';
 import { refuseField, type Refusal } from '@dancecard/domain/refusal';
 import { useState } from 'react';
+import { useAccount } from '@/contexts/AppContext';
+import { dateAvailability } from '@/stores/resources';
 import type { CheckoutFlow } from './useCheckout';
 import { useCreateOnce } from './useCreateOnce';
 import { usePaymentMoves } from './usePaymentMoves';
@@ -40,15 +43,25 @@ interface Options {
 
 /** A client's payment. Submitting opens checkout, or first shows where to send the money and then records it. */
 export function usePayForm(event: EventDetail, { methods, startCheckout, onPaid }: Options): PayForm {
+  const { cache } = useAccount();
   const today = useToday();
   const { write } = usePayments(event.id);
   const { reject: withdraw } = usePaymentMoves(event);
   const createOnce = useCreateOnce(event.payments, onPaid);
-  const [sendingCents, setSendingCents] = useState<number | null>(null);
-  const { kind, amountCents: dueCents } = amountDue(event);
+  // Once they have gone to send a deposit it stays one, so it isn't made again if the DJ records it first.
+  const [sending, setSending] = useState<ReturnType<typeof amountDue> | null>(null);
+  const sendingCents = sending?.amountCents ?? null;
+  const { kind, amountCents: dueCents } = sending ?? amountDue(event);
   const fixedCents = sendingCents ?? (kind === 'deposit' ? dueCents : null);
   const methodOf = ({ method }: PayValues): PaymentMethod =>
     methods.find((offered) => offered === method) ?? methods[0]!;
+
+  /** Nobody is told of another client's deposit, so this asks afresh. The sheet shows the answer. */
+  async function hasDateGone(): Promise<boolean> {
+    const date = dateAvailability(event.date, event.id);
+    await cache.refresh(date);
+    return Boolean(cache.read(date)?.unavailable.length);
+  }
 
   const form = useZodForm({
     schema: paymentFormSchema,
@@ -66,6 +79,7 @@ export function usePayForm(event: EventDetail, { methods, startCheckout, onPaid 
       const offer = { eventId: event.id, kind, amountCents, method };
       const refusal = checkNewPayment(event, offer, 'client', today) ?? checkBesideCheckout(event.checkout, offer);
       if (refusal) return fixedCents ? refusal : refuseField('amount', refusal.message);
+      if (takesDate(event, kind) && (await hasDateGone())) return;
 
       const crowding = checkBesidePending(event, amountCents);
       if (crowding) {
@@ -75,9 +89,9 @@ export function usePayForm(event: EventDetail, { methods, startCheckout, onPaid 
         if (inTheWay.some((payment) => payment.kind === 'deposit')) return;
       }
       if (isCheckoutMethod(method)) return startCheckout({ ...offer, method });
-      if (sendingCents === null) return setSendingCents(amountCents);
+      if (!sending) return setSending({ kind, amountCents });
       return createOnce((id) => write((payments) => payments.record({ ...offer, id, method, externalRef })));
     },
   });
-  return { ...form, method: methodOf(form.values), sendingCents, chooseAgain: () => setSendingCents(null) };
+  return { ...form, method: methodOf(form.values), sendingCents, chooseAgain: () => setSending(null) };
 }

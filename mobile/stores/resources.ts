@@ -29,6 +29,10 @@ export function availability(range: {
   return { key: withQuery('/availability', range), toStored: null };
 }
 
+export function dateAvailability(date: string, eventId?: string): ReturnType<typeof availability> {
+  return availability({ from: date, to: date, eventId });
+}
+
 export async function withNextPage<Item>(api: Api, path: string, pages: Page<Item>[]): Promise<Page<Item>[]> {
   const cursor = pages.at(-1)?.next;
   return cursor === null ? pages : [...pages, await api.get<Page<Item>>(withQuery(path, { cursor }))];

@@ -158,7 +158,7 @@ test('a part of the balance, tapped twice and retried after a lost reply, is pai
   expect((await booking.read()).payments).toMatchObject([{ kind: 'deposit' }, { amountCents: 1999, state: 'pending' }]);
 });
 
-test('paying needs a connection, a free date, and details that the DJ may not have given', async () => {
+test('paying needs a connection, a free date, a deposit still due, and details that the DJ may not have given', async () => {
   const booking = await server.draft();
   const phone = await openPaySheet(booking, 'Pay deposit');
   await phone.tap(/^Cash/);
@@ -170,4 +170,19 @@ test('paying needs a connection, a free date, and details that the DJ may not ha
   await phone.context.setOffline(false);
   await phone.see(/is not available/);
   expect(await phone.button('I’ll pay in cash').isDisabled()).toBe(true);
+
+  await server.dj.ok.post('/payments', { ...deposit(booking.event, 'cash'), overbook: true });
+  await phone.tap('I’ll pay in cash');
+  await phone.see('The deposit has already been made');
+});
+
+test('nobody is told where to send money for a date that another client has just taken', async () => {
+  const booking = await server.draft();
+  const phone = await openApp(booking.client, `/events/${booking.event.id}/payments`);
+  await Promise.all([phone.page.waitForResponse(/availability/), phone.tap('Pay deposit')]);
+  await phone.tap(/^Venmo/);
+  await server.dj.ok.post('/payments', deposit((await server.draft({ date: booking.event.date })).event, 'cash'));
+  await phone.tap('Continue with Venmo');
+  await phone.see(/is not available/);
+  expect(await phone.text('@Night-Owl-DJs').count()).toBe(0);
 });

@@ -38,6 +38,17 @@ function Figure({ cents, note }: { cents: number; note?: string }) {
   );
 }
 
+function DateLostWhileSending(props: ComponentProps<typeof UnavailableDate>) {
+  return (
+    <>
+      <UnavailableDate {...props} />
+      <Text variant="detail" tone="muted">
+        If you have already sent the money, change the date and finish here, or message your DJ.
+      </Text>
+    </>
+  );
+}
+
 export function choosingStep(choices: ComponentProps<typeof PayChoices>, isDateTaken: boolean): PayStep {
   const { event, form } = choices;
   const due = amountDue(event);
@@ -79,8 +90,7 @@ export function sendingStep(
     header: <Figure cents={amountCents} note="It stays pending until your DJ confirms it." />,
     children: (
       <>
-        {isDateTaken && <UnavailableDate event={event} />}
-        <SendingDetails {...details} />
+        {isDateTaken ? <DateLostWhileSending event={event} /> : <SendingDetails {...details} />}
         {method !== 'cash' && (
           <Field
             label="Reference (optional)"
