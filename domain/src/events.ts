@@ -154,8 +154,20 @@ export function checkHours({ startTime, endTime }: Hours): Refusal | null {
   return startTime === endTime ? refuseField('endTime', 'The end time must differ from the start time') : null;
 }
 
-/** A client chooses while the event is a draft. A provider can also correct the terms of a booking. */
-export function checkPackageChoice({ status }: { status: EventStatus }, role: Role): Refusal | null {
+type Priced = Pick<EventSummary, 'packageId' | 'priceCents'>;
+
+/**
+ * A client chooses while the event is a draft. A provider can also correct the terms of a booking, and the price of a
+ * completed one: otherwise a discount given after the night would stay owed for ever.
+ */
+export function checkPackageChoice(
+  event: Priced & { status: EventStatus },
+  role: Role,
+  choice: Partial<Priced> = event,
+): Refusal | null {
+  const { status } = event;
+  const isRepricing = choice.packageId === event.packageId && choice.priceCents !== undefined;
+  if (status === 'completed' && role === 'provider' && isRepricing) return null;
   if (!isOpen(status)) return refuse('package_fixed', `The package of a ${status} booking can’t be changed`);
   if (role === 'client' && status !== 'draft')
     return refuse('package_fixed', 'This event is booked. Message your DJ to change its package');

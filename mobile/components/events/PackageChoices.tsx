@@ -32,11 +32,11 @@ export function PackageChoices({ event, savingId, onChoose }: Props): ReactNode 
         : { message: 'Switch one on in Packages.' };
     return <EmptyState icon="diamond-outline" title="No packages on offer" {...advice} />;
   }
-  const isFixed = checkPackageChoice(event, role) !== null;
   return (
     <View className="gap-3">
       {offers.map((offer) => {
         const isChosen = offer.id === event.packageId;
+        const isFixed = checkPackageChoice(event, role, { packageId: offer.id, priceCents: offer.price }) !== null;
         const overtime = overtimeNotice(event, offer.hours);
         return (
           <PackageCard key={offer.id} offer={offer} selected={isChosen}>

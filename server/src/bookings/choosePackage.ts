@@ -16,7 +16,7 @@ const describeTerms = (event: LockedEvent): string => `${event.packageName} at $
 
 export async function choosePackage(work: UserWork, eventId: string, choice: PackageChoice): Promise<LockedEvent> {
   const before = await lockEvent(work, eventId);
-  enforce(checkPackageChoice(before, work.actor.role));
+  enforce(checkPackageChoice(before, work.actor.role, choice));
   const chosen = offerFor(before, await readPackage(work.tx, choice.packageId), work.actor.role);
   if (!chosen.active) throw conflict('package_inactive', `${chosen.name} is no longer offered`);
   const terms = packageTerms(chosen, choice);

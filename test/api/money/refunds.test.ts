@@ -9,6 +9,7 @@ import {
   payByCard,
   permutations,
 } from '../../support/money';
+import { eventIn, packageOf } from '../../support/scenarios';
 
 const server = moneyServer();
 const refund = (payment, amountCents, viaSquare) =>
@@ -52,6 +53,18 @@ describe('refunds that the provider records', () => {
     expect([await keep(event), await keep(event)].map(outcome)).toEqual(['200', '409 nothing_to_keep']);
     expect(await read()).toMatchObject({ keptCents: 30000, paidCents: 30000, balanceCents: 0, refundDueCents: 0 });
     expect(await server.isFree(event)).toBe(true);
+  });
+
+  test('a discount after the night is a lower price and a refund, and leaves nothing owed', async () => {
+    const client = await server.client();
+    const { id, packageId, payments } = await eventIn('completed', { client, dj: server.dj });
+    const reprice = (user, terms) => user.put(`/events/${id}/package`, { packageId, priceCents: 20000, ...terms });
+    expect(outcome(await reprice(client))).toBe('409 package_fixed');
+    const silver = await packageOf(client, 'silver');
+    expect(outcome(await reprice(server.dj, { packageId: silver.id }))).toBe('409 package_fixed');
+    expect((await reprice(server.dj)).body).toMatchObject({ balanceCents: 0, refundDueCents: 10000 });
+    await server.dj.ok.post(`/payments/${payments[0].id}/refunds`, { amountCents: 10000 });
+    expect(outcome(await client.delete('/me'))).toBe('204');
   });
 
   test('kept money can still be refunded, and the client never comes to owe it', async () => {
