@@ -32,6 +32,8 @@ create table payments (
   checkout_id uuid references checkouts check ((checkout_id is null) = (square_payment_id is null)),
   dispute text check (dispute in ('inquiry', 'dropped', 'open', 'won', 'lost')),
   recorded_by uuid not null references users,
+  -- Null until the money has arrived, which can be months after it was promised.
+  received_at timestamptz,
   created_at timestamptz not null
 );
 create index on payments (event_id, position);

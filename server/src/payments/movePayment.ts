@@ -18,7 +18,11 @@ export async function movePayment(work: UserWork, id: string, move: PaymentMove)
   if (payment.state === state) return payment;
   if (state === 'confirmed' && takesDate(before, payment.kind)) await claimDate(work, before, move.overbook);
 
-  await work.tx.run('update payments set state = $2 where id = $1', [id, state]);
+  await work.tx.run('update payments set state = $2, received_at = coalesce(received_at, $3) where id = $1', [
+    id,
+    state,
+    state === 'confirmed' ? work.now : null,
+  ]);
   const event = await settleLedger(work, before);
   const decision = work.actor.role === 'client' ? 'withdrawn' : state;
   const outcome = payment.state === 'pending' ? decision : `corrected from ${payment.state} to ${state}`;

@@ -39,17 +39,18 @@ const COLUMNS: Record<string, (entry: Entry) => string | null> = {
   'Receipt number': (entry) => entry.id,
 };
 
-/** Every payment and refund, oldest first, dated in the business's zone. */
+/** Every payment and refund, oldest first, dated in the business's zone. Money that was promised is dated when it came. */
 export async function paymentsCsv({ db, today }: Services): Promise<Content> {
   const entries = await db.rows<Entry>(
-    `select m.id, m.created_at::date as date, m.type, m.method, m.state, m.amount_cents as "amountCents", m.reference,
+    `select m.id, m.dated_at::date as date, m.type, m.method, m.state, m.amount_cents as "amountCents", m.reference,
        ${CLIENT_NAME} as client, e.name as event, e.date as "eventDate"
-     from (select id, event_id, created_at, kind as type, method, state, amount_cents, external_ref as reference from payments
+     from (select id, event_id, coalesce(received_at, created_at) as dated_at, kind as type, method, state, amount_cents,
+         external_ref as reference from payments
        union all
        select r.id, p.event_id, r.created_at, 'refund', p.method, r.state, r.amount_cents, r.square_refund_id
        from refunds r join payments p on p.id = r.payment_id) m
      join events e on e.id = m.event_id join users u on u.id = e.client_id
-     order by m.created_at, m.id`,
+     order by m.dated_at, m.id`,
     [],
   );
   const cells = Object.values(COLUMNS);

@@ -36,7 +36,8 @@ export async function addPayment(
   const squareId = isCheckoutMethod(method) ? externalRef : null;
   await work.tx.run(
     `insert into payments (id, event_id, method, kind, amount_cents, state, external_ref, square_payment_id, checkout_id,
-       recorded_by, created_at) values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+       recorded_by, created_at, received_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, case when $6 = 'confirmed' then $11::timestamptz end)`,
     [id, before.id, method, kind, amountCents, state, externalRef, squareId, checkoutId, recordedBy, createdAt],
   );
   const isRequest = before.status === 'draft';

@@ -33,6 +33,18 @@ test("the CSV sums only money that moved, and dates it in the business's zone", 
   ]);
 });
 
+test('the CSV dates promised cash on the day that it was first confirmed', async () => {
+  const { client, event } = await server.draft();
+  const { id } = await client.ok.post('/payments', deposit(event, 'cash'));
+  const days = [];
+  for (const state of ['confirmed', 'rejected', 'confirmed']) {
+    server.clock.advance({ days: 5 });
+    await server.dj.ok.post(`/payments/${id}/state`, { state });
+    days.push(server.services.today());
+  }
+  expect(await csvRowsOf(event)).toMatchObject([{ Date: days[0], Received: '300.00' }]);
+});
+
 test.each([
   ['completed', (event) => ['/payments', balance(event, 'cash', event.balanceCents)]],
   ['declined', (event) => [`/payments/${event.payments[0].id}/refunds`, { amountCents: event.refundDueCents }]],
