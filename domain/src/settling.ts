@@ -33,7 +33,7 @@ export function refundableCents(payment: Payment): number {
   return Math.max(0, netCents(payment) - refundCents(payment, 'pending'));
 }
 
-function isDisputed({ dispute }: Payment): boolean {
+export function isDisputed({ dispute }: Payment): boolean {
   return dispute === 'inquiry' || dispute === 'open';
 }
 

@@ -1,7 +1,7 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import type { Payment } from '@dancecard/domain/payments';
 import { describePayment } from '@dancecard/domain/paymentWords';
-import { isDecidable, refundableCents } from '@dancecard/domain/settling';
+import { isDecidable, isDisputed, refundableCents } from '@dancecard/domain/settling';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '@/contexts/AppContext';
@@ -22,6 +22,7 @@ export function SettledPayment({ event, payment, onRefund }: Props): ReactNode {
   const mayAct = useCanMoveMoney(event.id) && isProvider;
   const { confirm, reject } = usePaymentMoves(event);
   const choose = useChoice();
+  const advice = isProvider && isDisputed(payment) ? 'Answer in Square’s dashboard before its deadline' : undefined;
 
   const actions = new Map<string, () => unknown>();
   if (refundableCents(payment) > 0) actions.set('Refund', () => onRefund(payment));
@@ -37,7 +38,7 @@ export function SettledPayment({ event, payment, onRefund }: Props): ReactNode {
 
   return (
     <View className="border-b border-hairline">
-      <PaymentRow payment={payment} onPress={mayAct && actions.size > 0 ? openMenu : undefined} />
+      <PaymentRow payment={payment} note={advice} onPress={mayAct && actions.size > 0 ? openMenu : undefined} />
     </View>
   );
 }

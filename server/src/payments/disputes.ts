@@ -8,9 +8,9 @@ import type { LockedPayment } from './paymentQueries';
 import { addRefund, countRefunds } from './refunds';
 
 const NEWS: Record<DisputeState, string> = {
-  inquiry: 'questioned by the cardholder’s bank. Square’s dashboard has the deadline to answer',
+  inquiry: 'questioned by the cardholder’s bank',
   dropped: 'is no longer questioned',
-  open: 'disputed by the cardholder. Square’s dashboard has the deadline to answer',
+  open: 'disputed by the cardholder',
   won: 'stands after its dispute',
   lost: 'taken back by the bank after its dispute',
 };
