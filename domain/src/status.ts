@@ -59,6 +59,10 @@ function whyNot(from: EventStatus, to: EventStatus): string {
   return `A ${from} booking can’t be marked ${to}`;
 }
 
+export function mayOverbook(role: Role, { code }: Refusal): boolean {
+  return role === 'provider' && code === 'date_unavailable';
+}
+
 export const statusMoveSchema = z
   .object({
     status: z.enum(EVENT_STATUSES, `Status must be one of ${EVENT_STATUSES.join(', ')}`),

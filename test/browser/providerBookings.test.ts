@@ -61,7 +61,7 @@ test('a phone booking holds its date on a promise, and its address and price can
   expect(await lena.ok.get(`/events/${id}`)).toMatchObject({ priceCents: 140000, clientPhone: '(512) 555-0142' });
 });
 
-test('confirming or moving onto a full date warns, and overbooks only on purpose', async () => {
+test('confirming or moving onto a full date warns, and overbooks only on purpose, also from the outbox', async () => {
   const { id, date } = await eventIn('requested', await sides());
   await eventIn('confirmed', await sides(), { date });
   await server.services.db.run('update events set claimed_late = true where id = $1', [id]);
@@ -82,6 +82,19 @@ test('confirming or moving onto a full date warns, and overbooks only on purpose
   await booth.tap('Save changes');
   await booth.tap('Overbook');
   await expect.poll(() => stored(id)).toMatchObject({ status: 'confirmed', date: blocked });
+
+  await booth.tap('Edit');
+  await booth.context.setOffline(true);
+  await booth.pick('Date', date);
+  await booth.tap('Save changes');
+  await booth.see('1 change waiting');
+  await booth.context.setOffline(false);
+  await booth.tap(/^Not saved/);
+  await booth.tap('Overbook');
+  await booth.see('Overbook this date?');
+  await booth.tap('Overbook');
+  await booth.see('All caught up');
+  expect(await stored(id)).toMatchObject({ date });
 });
 
 test('the calendar blocks and unblocks a date, and opens a day’s event to mark it completed', async () => {

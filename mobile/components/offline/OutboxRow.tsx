@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { OverbookLink } from '@/components/bookings/OverbookLink';
 import { Chip, Text, TextLink } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -7,7 +8,8 @@ import { typedTextOf } from '@/stores/commandWording';
 import type { OutboxEntry } from '@/stores/outboxShelf';
 import { copyText } from '@/utils/clipboard';
 
-export function OutboxRow({ entry: { id, command, label, refusal } }: { entry: OutboxEntry }): ReactNode {
+export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
+  const { id, command, label, refusal } = entry;
   const { outbox } = useAccount();
   const confirm = useConfirm();
   const typed = typedTextOf(command);
@@ -37,6 +39,7 @@ export function OutboxRow({ entry: { id, command, label, refusal } }: { entry: O
       )}
       <View className="flex-row flex-wrap gap-x-6">
         {typed !== '' && <TextLink label="Copy text" onPress={() => copyText(typed)} />}
+        <OverbookLink entry={entry} />
         {refusal && <TextLink label="Try again" onPress={() => outbox.retry(id)} />}
         {refusal ? (
           <TextLink label="Dismiss" onPress={() => outbox.discard(id)} />
