@@ -57,6 +57,11 @@ export function isBookingCommand(command: Command): command is BookingCommand {
   return command.type.startsWith('event.');
 }
 
+/** Whether the server checks that a booking's date is free before it takes this write. */
+export function claimsDate({ type, body }: Command): boolean {
+  return (type === 'event.move' && body.status === 'confirmed') || (type === 'event.edit' && body.date !== undefined);
+}
+
 export function eventIdOf(command: Command): string | undefined {
   return 'eventId' in command ? command.eventId : undefined;
 }

@@ -1,9 +1,12 @@
 import type { Role } from '@dancecard/domain/accounts';
 import type { EventDetail } from '@dancecard/domain/events';
+import { depositDueCents } from '@dancecard/domain/ledger';
 import { formatMoney } from '@dancecard/domain/money';
-import { isOpen, STATUS_LABELS } from '@dancecard/domain/status';
+import { isBooked, isOpen, STATUS_LABELS } from '@dancecard/domain/status';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
+import { useIsQueued } from '@/hooks/useIsQueued';
+import { claimsDate } from '@/stores/commands';
 import { DateConflict } from './DateConflict';
 import { STATUS_TONES } from './StatusChip';
 import { UnavailableDate } from './UnavailableDate';
@@ -16,9 +19,14 @@ function requestWording(event: EventDetail): Wording {
     const lost = `The deposit was ${wasRefunded ? 'refunded' : 'rejected or withdrawn'}, so the date is no longer held.`;
     return { client: `${lost} Pay it to hold the date again.`, provider: lost };
   }
-  if (event.paidCents === 0) {
+  const dueCents = depositDueCents(event);
+  if (dueCents > 0) {
+    const short = `${formatMoney(dueCents)} of the deposit is still due.`;
+    return { client: `Your date is held, and ${short}`, provider: `The date is held, and ${short}` };
+  }
+  if (event.payments.some(({ kind, state }) => kind === 'deposit' && state === 'pending')) {
     return {
-      client: 'Your date is held while your DJ checks the deposit.',
+      client: 'Your date is held while the deposit is pending.',
       provider: 'The date is held, and the deposit is yours to check.',
     };
   }
@@ -50,10 +58,19 @@ function statusWording(event: EventDetail): Wording {
 
 export function StatusBanners({ event, role }: { event: EventDetail; role: Role }): ReactNode {
   const { status, refundDueCents } = event;
+  const isDateUnchecked = useIsQueued(event.id, claimsDate) && isBooked(status);
   const refund = `${formatMoney(refundDueCents)} to ${role === 'client' ? 'you' : 'the client'}`;
   return (
     <>
-      <Banner tone={STATUS_TONES[status]} title={`${STATUS_LABELS[status]}.`} message={statusWording(event)[role]} />
+      {isDateUnchecked ? (
+        <Banner
+          tone="warning"
+          title="Not sent yet."
+          message="This date isn’t secured until your change has gone through."
+        />
+      ) : (
+        <Banner tone={STATUS_TONES[status]} title={`${STATUS_LABELS[status]}.`} message={statusWording(event)[role]} />
+      )}
       <DateConflict event={event} role={role} />
       {isOpen(status) && !event.holdsDate && <UnavailableDate event={event} />}
       {refundDueCents > 0 && <Banner tone="warning" icon="arrow-undo" title="Refund pending" message={`· ${refund}`} />}
