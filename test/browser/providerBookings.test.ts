@@ -59,6 +59,11 @@ test('a phone booking holds its date on a promise, and its address and price can
   await booth.see('Total $1,400.00');
   expect((await stranger.get(`/events/${id}`)).status).toBe(404);
   expect(await lena.ok.get(`/events/${id}`)).toMatchObject({ priceCents: 140000, clientPhone: '(512) 555-0142' });
+
+  await server.dj.ok.patch('/settings', { cashNote: 'At the studio, on Fridays' });
+  await lena.ok.patch('/me', { displayName: 'Lena Park' });
+  const phone = await openApp(lena, `/events/${id}/payments`);
+  await phone.see('At the studio, on Fridays');
 });
 
 test('confirming or moving onto a full date warns, and overbooks only on purpose, also from the outbox', async () => {
@@ -87,7 +92,7 @@ test('confirming or moving onto a full date warns, and overbooks only on purpose
   await booth.context.setOffline(true);
   await booth.pick('Date', date);
   await booth.tap('Save changes');
-  await booth.see('1 change waiting');
+  await booth.see(/This date isn’t secured until/);
   await booth.context.setOffline(false);
   await booth.tap(/^Not saved/);
   await booth.tap('Overbook');

@@ -37,7 +37,7 @@ export function ClientPaySheet({ event, open, onClose }: PaySheetProps): ReactNo
     if (nothingDue) return nothingDueStep(nothingDue);
     if (event.checkout && isResumable) return resumingStep(event.checkout, checkout);
     if (sendingCents !== null && !isCheckoutMethod(method))
-      return sendingStep({ event, method, amountCents: sendingCents, business }, form, isDateTaken);
+      return sendingStep({ event, method, amountCents: sendingCents }, form, isDateTaken);
     return choosingStep({ event, form, methods }, isDateTaken);
   }
 

@@ -1,7 +1,8 @@
 import { timeWaited } from '@dancecard/domain/bookingWords';
 import type { EventDetail } from '@dancecard/domain/events';
-import type { Payment } from '@dancecard/domain/payments';
+import { isCheckoutMethod, type Payment } from '@dancecard/domain/payments';
 import { checkPaymentMove } from '@dancecard/domain/settling';
+import { isCalledOff } from '@dancecard/domain/status';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
@@ -10,15 +11,26 @@ import { useNow } from '@/hooks/useNow';
 import { usePaymentMoves } from '@/hooks/usePaymentMoves';
 import { useCanMoveMoney } from '@/hooks/usePayments';
 import { PaymentRow } from './PaymentRow';
+import { SendingDetails } from './SendingDetails';
 
 export function PendingPayment({ event, payment }: { event: EventDetail; payment: Payment }): ReactNode {
-  const isProvider = useAccount().role === 'provider';
+  const { role, userId } = useAccount();
+  const { method, amountCents } = payment;
+  const isProvider = role === 'provider';
+  // What a client promised by phone, they have yet to be shown where to send.
+  const isToSend =
+    !isProvider && payment.recordedBy !== userId && !isCalledOff(event.status) && !isCheckoutMethod(method);
   const { isBusy, confirm, reject } = usePaymentMoves(event);
   const disabled = !useCanMoveMoney(event.id) || isBusy;
   const refusal = isProvider ? checkPaymentMove(event, payment, { state: 'confirmed' }, 'provider') : null;
   return (
     <View className="pb-2">
       <PaymentRow payment={payment} note={`Waiting ${timeWaited(payment.createdAt, useNow())}`} />
+      {isToSend && (
+        <View className="pb-3">
+          <SendingDetails event={event} method={method} amountCents={amountCents} />
+        </View>
+      )}
       {refusal && (
         <Text variant="detail" tone="danger" className="pb-2">
           {refusal.message}

@@ -1,4 +1,3 @@
-import type { Settings } from '@dancecard/domain/business';
 import type { EventDetail } from '@dancecard/domain/events';
 import { formatDollars, formatMoney } from '@dancecard/domain/money';
 import type { OffAppMethod } from '@dancecard/domain/payments';
@@ -8,6 +7,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { Banner, Button, Card, Text, TextLink } from '@/components/ui';
+import { useResource } from '@/hooks/useResource';
+import { settings } from '@/stores/resources';
 import { copyText } from '@/utils/clipboard';
 import { eventHref } from '@/utils/eventHref';
 import { toast } from '@/utils/toast';
@@ -36,13 +37,12 @@ interface Props {
   event: EventDetail;
   method: OffAppMethod;
   amountCents: number;
-  business: Settings | undefined;
 }
 
 /** Where to send money outside the app. */
-export function SendingDetails({ event, method, amountCents, business }: Props): ReactNode {
+export function SendingDetails({ event, method, amountCents }: Props): ReactNode {
   const { label, setting } = DETAILS[method];
-  const details = business?.[setting];
+  const details = useResource(settings).data?.[setting];
   if (!details) {
     const openChat = () => router.push(eventHref(event.id, 'chat'));
     return <Banner message="Message your DJ for details" action={{ label: 'Open chat', onPress: openChat }} />;
