@@ -20,6 +20,7 @@ function clientStep(event: EventDetail, today: string): NextStep {
 function providerStep(event: EventDetail, today: string): NextStep {
   if (event.pendingCents > 0) return { label: 'Review payment', place: 'payments' };
   if (event.refundDueCents > 0) return { label: 'Settle the refund', place: 'payments' };
+  if (event.clientEmail === null) return { label: 'See payments', place: 'payments' };
   const step = payingStep(event, today) ?? { label: 'Message the client', place: 'chat' };
   return step.place === 'pay' ? { ...step, label: event.holdsDate ? 'Record payment' : 'Record deposit' } : step;
 }

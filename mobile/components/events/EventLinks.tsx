@@ -40,13 +40,15 @@ export function EventLinks({ event }: { event: EventDetail }): ReactNode {
       <ListRow icon="musical-notes-outline" title="Music" subtitle={musicSummary(event)} onPress={open('music')} />
       <ListRow icon="time-outline" title="Timeline" subtitle={joined(moments, lock)} onPress={open('timeline')} />
       <ListRow icon="card-outline" title="Payments" subtitle={paymentsSummary(event)} onPress={open('payments')} />
-      <ListRow
-        icon="chatbubble-outline"
-        title="Messages"
-        subtitle={unreadMessages > 0 ? `${unreadMessages} unread` : invitation}
-        badge={unreadMessages}
-        onPress={open('chat')}
-      />
+      {(isClient || event.clientEmail !== null) && (
+        <ListRow
+          icon="chatbubble-outline"
+          title="Messages"
+          subtitle={unreadMessages > 0 ? `${unreadMessages} unread` : invitation}
+          badge={unreadMessages}
+          onPress={open('chat')}
+        />
+      )}
     </View>
   );
 }
