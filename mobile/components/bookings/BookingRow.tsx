@@ -1,6 +1,7 @@
 import { moneyStanding } from '@dancecard/domain/bookingWords';
 import type { EventSummary } from '@dancecard/domain/events';
 import { formatDate } from '@dancecard/domain/time';
+import { excerpt } from '@dancecard/domain/words';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -46,7 +47,7 @@ export const BookingRow = memo(function BookingRow({ event, today, onMove }: Pro
             {event.name}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={2}>
-            {event.packageName ? `${event.packageName} · ${moneyStanding(event)}` : 'No package yet'}
+            {event.packageName ? `${excerpt(event.packageName, 14)} · ${moneyStanding(event)}` : 'No package yet'}
           </Text>
         </View>
         <View className="-ml-1.5 items-end gap-1">

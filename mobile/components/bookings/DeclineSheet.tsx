@@ -1,5 +1,6 @@
 import { formatMoney } from '@dancecard/domain/money';
 import { formatDate } from '@dancecard/domain/time';
+import { excerpt } from '@dancecard/domain/words';
 import type { ReactNode } from 'react';
 import { Banner, Button, Field, Sheet } from '@/components/ui';
 import type { Declining } from '@/hooks/useStatusMoves';
@@ -11,7 +12,7 @@ export function DeclineSheet({ event, form, close }: Declining): ReactNode {
       onClose={close}
       dirty={form.dirty}
       title="Decline this request"
-      subtitle={event ? `${event.name} · ${formatDate(event.date, 'full')}` : ''}
+      subtitle={event ? `${excerpt(event.name, 60)} · ${formatDate(event.date, 'full')}` : ''}
       footer={<Button label="Decline booking" variant="danger" loading={form.submitting} onPress={form.submit} />}
     >
       <Field label="Reason" hint="The client will read this." multiline {...form.field('reason')} />

@@ -94,7 +94,7 @@ export function MonthGrid(grid: Props): ReactNode {
           </View>
         }
       />
-      <View role="radiogroup" aria-label="Dates" className="-mx-4">
+      <View role="radiogroup" aria-label="Dates" className="-mx-6 min-[360px]:-mx-4">
         <GridContext value={grid}>
           <Calendar key={from} current={from} hideExtraDays theme={theme} customHeader={Weekdays} dayComponent={Day} />
         </GridContext>

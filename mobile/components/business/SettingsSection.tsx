@@ -14,10 +14,9 @@ export function SettingsSection({ group, business, children }: PropsWithChildren
         subtitle={group.subtitle}
         action={<TextLink label="Edit" aria-label={`Edit ${group.title.toLowerCase()}`} onPress={edit} />}
       />
-      {group.fields.map(({ name, label, multiline }) => {
-        const value = String(business[name]);
-        return <DetailRow key={name} label={label} value={value || 'Not set'} stacked={multiline && value !== ''} />;
-      })}
+      {group.fields.map(({ name, label }) => (
+        <DetailRow key={name} label={label} value={String(business[name]) || 'Not set'} />
+      ))}
       {children}
       {editor.props && <SettingsSheet key={editor.key} {...editor.props} />}
     </View>

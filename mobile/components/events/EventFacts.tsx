@@ -15,11 +15,7 @@ export function EventFacts({ event }: { event: EventFields }): ReactNode {
       <DetailRow label="Type" value={TYPE_LABELS[event.type]} />
       <DetailRow label="Date" value={formatDate(event.date, 'long')} />
       <DetailRow label="Time" value={`${formatHours(event)}${crossesMidnight(event) ? ', next day' : ''}`} />
-      <DetailRow
-        label="Special requirements"
-        value={event.requirements || 'None'}
-        stacked={event.requirements !== ''}
-      />
+      <DetailRow label="Special requirements" value={event.requirements || 'None'} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { EventDetail } from '@dancecard/domain/events';
 import { checkDetailsEditable } from '@dancecard/domain/locks';
 import { isBooked } from '@dancecard/domain/status';
 import { formatDate, formatHours } from '@dancecard/domain/time';
-import { countOf } from '@dancecard/domain/words';
+import { countOf, excerpt } from '@dancecard/domain/words';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -58,7 +58,10 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
       <View className="gap-3">
         <StatusBanners event={event} role={role} />
         {event.packageHours !== null && (
-          <MoneyCard event={event} heading={`${event.packageName} · ${countOf(event.packageHours, 'hour')}`} />
+          <MoneyCard
+            event={event}
+            heading={`${excerpt(event.packageName ?? '', 24)} · ${countOf(event.packageHours, 'hour')}`}
+          />
         )}
         <EventLinks event={event} />
       </View>

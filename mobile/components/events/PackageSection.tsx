@@ -3,6 +3,7 @@ import { overtimeNotice } from '@dancecard/domain/business';
 import { checkPackageChoice, type EventDetail } from '@dancecard/domain/events';
 import { formatMoney } from '@dancecard/domain/money';
 import { isOpen } from '@dancecard/domain/status';
+import { excerpt } from '@dancecard/domain/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ export function PackageSection({ event, role }: { event: EventDetail; role: Role
     <View className="gap-2">
       <SectionTitle
         title="Package"
-        subtitle={`${event.packageName}, with a deposit of ${formatMoney(event.depositCents)}`}
+        subtitle={`${excerpt(event.packageName ?? '', 40)}, with a deposit of ${formatMoney(event.depositCents)}`}
         action={checkPackageChoice(event, role) === null && change}
       />
       <ServiceList description={event.packageDescription ?? ''} />

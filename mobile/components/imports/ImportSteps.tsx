@@ -1,9 +1,10 @@
 import type { EventDetail } from '@dancecard/domain/events';
 import type { PlaylistPreview } from '@dancecard/domain/library';
-import { LIST_LABELS, SONG_LISTS, type SongList } from '@dancecard/domain/music';
+import type { SongList } from '@dancecard/domain/music';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LockNotice } from '@/components/music/LockNotice';
+import { LIST_OPTIONS } from '@/components/music/segments';
 import { Segments } from '@/components/ui';
 import { useIsMounted } from '@/hooks/useIsMounted';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -12,8 +13,6 @@ import { usePlanLock } from '@/hooks/usePlanLock';
 import type { PickedFile } from '@/services/device';
 import { ReviewStep } from './ReviewStep';
 import { SourceStep } from './SourceStep';
-
-const LIST_OPTIONS = SONG_LISTS.map((value) => ({ value, label: LIST_LABELS[value] }));
 
 export function ImportSteps({ event, firstList }: { event: EventDetail; firstList: SongList }): ReactNode {
   const lock = usePlanLock(event);

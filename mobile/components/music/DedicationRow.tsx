@@ -33,7 +33,7 @@ export const DedicationRow = memo(function DedicationRow(props: Props): ReactNod
         )}
         <View className="flex-1 gap-1">
           <View>
-            <Text weight="medium">To {dedication.toName}</Text>
+            <Text weight="medium">For {dedication.toName}</Text>
             <Text variant="detail" tone="muted">
               From {dedication.fromName}
             </Text>

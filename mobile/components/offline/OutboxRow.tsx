@@ -22,7 +22,7 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
   return (
     <View className="gap-1 border-b border-hairline pb-1 pt-4">
       <View className="flex-row items-start gap-3">
-        <Text weight="medium" className="flex-1">
+        <Text weight="medium" numberOfLines={3} className="flex-1">
           {label}
         </Text>
         {refusal ? <Chip label="Not saved" tone="danger" /> : <Chip label="Queued" icon="time-outline" />}

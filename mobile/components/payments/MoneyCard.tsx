@@ -37,7 +37,7 @@ export function MoneyCard({ event, heading }: { event: EventSummary; heading?: s
       )}
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Total cents={paidCents} label={heading === undefined ? `Paid of ${formatMoney(priceCents)}` : 'Paid'} />
-        <Total cents={balanceCents} label="Balance" className="items-end" />
+        <Total cents={balanceCents} label="Balance" className="ml-auto items-end" />
       </View>
       {!isCalledOff(event.status) && (
         <ProgressBar fraction={paidCents / priceCents} label="Part of the price that is paid" />

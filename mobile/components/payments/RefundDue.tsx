@@ -2,6 +2,7 @@ import type { EventDetail } from '@dancecard/domain/events';
 import { formatMoney } from '@dancecard/domain/money';
 import type { Payment } from '@dancecard/domain/payments';
 import { checkKeep, refundableCents, refundingCents, unreturnedCents } from '@dancecard/domain/settling';
+import { excerpt } from '@dancecard/domain/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
@@ -19,7 +20,8 @@ export function RefundDue({ event, onRefund }: { event: EventDetail; onRefund(pa
   const sentCents = refundingCents(event.payments);
   const latest = event.payments.filter(refundableCents).at(-1);
   const sentences = [
-    dueCents > 0 && `${formatMoney(dueCents)} is due back to ${role === 'client' ? 'you' : event.clientName}.`,
+    dueCents > 0 &&
+      `${formatMoney(dueCents)} is due back to ${role === 'client' ? 'you' : excerpt(event.clientName, 40)}.`,
     sentCents > 0 && `${formatMoney(sentCents)} is on its way back through Square.`,
   ];
 

@@ -45,7 +45,7 @@ export function SendingDetails({ event, method, amountCents }: Props): ReactNode
   const details = useResource(settings).data?.[setting];
   if (!details) {
     const openChat = () => router.push(eventHref(event.id, 'chat'));
-    return <Banner message="Message your DJ for details" action={{ label: 'Open chat', onPress: openChat }} />;
+    return <Banner message="Message your DJ for details" action={{ label: 'Open messages', onPress: openChat }} />;
   }
   const note = `${event.name}, ${formatDate(event.date, 'medium')}`;
   const openVenmo = () =>

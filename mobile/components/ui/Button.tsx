@@ -41,7 +41,13 @@ export function Button(props: Props): ReactNode {
       className={`flex-row items-center justify-center gap-2 rounded-xl px-3 py-2 ${height} ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {loading ? <ActivityIndicator aria-hidden color={textColors[tone]} /> : icon && <Icon name={icon} tone={tone} />}
-      <Text variant={size === 'large' ? 'body' : 'detail'} weight="medium" tone={tone} className="shrink text-center">
+      <Text
+        variant={size === 'large' ? 'body' : 'detail'}
+        weight="medium"
+        tone={tone}
+        numberOfLines={3}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -41,8 +41,14 @@ export function ChoiceChips<Value extends string>({
               onChange(option.value);
             }}
           >
-            <View className={`min-w-11 items-center rounded-full px-3.5 py-2 ${chosen ? 'bg-ink' : 'bg-quiet'}`}>
-              <Text variant="detail" weight="medium" tone={chosen ? 'inverse' : 'neutral'}>
+            <View className={`min-w-11 rounded-full px-3.5 py-2 ${chosen ? 'bg-ink' : 'bg-quiet'}`}>
+              <Text
+                variant="detail"
+                weight="medium"
+                tone={chosen ? 'inverse' : 'neutral'}
+                numberOfLines={1}
+                className="text-center"
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import { RowBody } from './RowBody';
 import { Text } from './Text';
 
+const LONG_VALUE = 32;
+
 interface Props {
   label: string;
   value: string;
-  /** Puts a long value under its label. */
-  stacked?: boolean;
   onPress?(): void;
 }
 
-export function DetailRow({ label, value, stacked, onPress }: Props): ReactNode {
+/** A short value sits beside its label, and a long one under it. */
+export function DetailRow({ label, value, onPress }: Props): ReactNode {
+  const stacked = value.length > LONG_VALUE || value.includes('\n');
   return (
     <RowBody
       onPress={onPress}

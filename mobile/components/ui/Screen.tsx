@@ -9,7 +9,7 @@ interface Props extends ScreenFrameProps {
   children?: ReactNode;
 }
 
-const body = ({ back }: Props) => `grow px-6 pb-6 ${back ? '' : 'pt-6'} ${contentColumn}`;
+const body = ({ back }: Props) => `grow px-6 pb-6 ${back ? 'pt-2' : 'pt-6'} ${contentColumn}`;
 
 // With no top bar, the actions sit beside the title.
 function Title({ title, subtitle, back, actions, dark }: Props) {

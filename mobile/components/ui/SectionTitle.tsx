@@ -16,7 +16,7 @@ export function SectionTitle({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="detail" tone="muted">
+          <Text variant="detail" tone="muted" numberOfLines={4}>
             {subtitle}
           </Text>
         )}

@@ -17,7 +17,7 @@ export function SongCover({ song, size = 48 }: Props): ReactNode {
   return (
     <View
       aria-hidden
-      className="overflow-hidden rounded-lg"
+      className="self-start overflow-hidden rounded-lg"
       style={{ width: size, height: size, backgroundColor: ground }}
     >
       <View className="absolute" style={{ left: shift(5), top: shift(7) }}>
