@@ -50,6 +50,7 @@ test('each wanted song is found, missing or waits for a choice', async () => {
     ['Waterloo', 'found', 1],
     ['Streamed', 'missing', 0],
   ]);
+  expect(await plan.get('crate.csv')).toContain('Perfect,Ed Sheeran,,,,Choose a version,');
 });
 
 test('the playlist runs timeline, dedications, Must-Play, Love List, with each file once and none banned', async () => {
@@ -89,6 +90,7 @@ test.each([
   await plan.add('must', wanted);
   expect((await plan.get('crate')).songs).toMatchObject([{ status }]);
   expect(await plan.paths()).toEqual(status === 'found' ? [pathOf(file)] : []);
+  expect(await plan.get('crate.csv')).toContain(status === 'found' ? ',Yes,' : ',On Do Not Play,\r\n');
 });
 
 test('the edition that was asked for goes before the most played, and a title alone waits for a choice', async () => {

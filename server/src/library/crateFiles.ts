@@ -7,6 +7,7 @@ import type { MatchedCrate } from './crate';
 import type { Version } from './versions';
 
 const HEADER = ['List', 'Title', 'Artist', 'Length', 'For', 'Notes', 'In library', 'Location'];
+const IN_LIBRARY = { found: 'Yes', several: 'Choose a version', missing: 'No', banned: `On ${LIST_LABELS.dnp}` };
 
 function playlistLines({ title, artist, durationMs, path }: Version): string[] {
   const seconds = durationMs ? Math.round(durationMs / 1000) : -1;
@@ -22,7 +23,7 @@ export function cratePlaylist({ event, entries }: MatchedCrate): Content {
 }
 
 export function crateSpreadsheet({ event, entries }: MatchedCrate): Content {
-  const wanted = entries.map(({ song, exported }) => ({ ...song, path: exported?.path }));
+  const wanted = entries.map(({ song, status, exported }) => ({ ...song, status, path: exported?.path }));
 
   function row(list: string, songId: string | null, occasion = '', words = ''): (string | null)[] {
     const song = event.songs.find(({ id }) => id === songId);
@@ -30,7 +31,7 @@ export function crateSpreadsheet({ event, entries }: MatchedCrate): Content {
     const [entry] = song.list === 'dnp' ? [] : twinsOf(song, wanted);
     const length = song.durationMs ? formatSongLength(song.durationMs) : null;
     const notes = [words, song.note].filter(Boolean).join('\n');
-    const inLibrary = !entry ? null : entry.path ? 'Yes' : 'No';
+    const inLibrary = entry ? IN_LIBRARY[entry.status] : null;
     return [list, song.title, song.artist, length, occasion, notes, inLibrary, entry?.path ?? null];
   }
 
