@@ -10,6 +10,8 @@ const QUOTED = /^["“„«]([^"“”]+)["”“»]$|^['‘]([^'‘’]+)['’]
 const QUOTED_TITLE_FIRST = /^["“„«]([^"“”]+)["”“»](?:$|\s*(?:by\s|[-–—,:])|\s(?![([]|.*\s[-–—]\s))/i;
 /** "Stand by Me" and "Stand by Your Man" name no artist. */
 const NOT_AN_ARTIST = /^(?:(?:me|you|myself|yourself|now|night|day|side|one|step)$|(?:my|your)\s)/i;
+/** Nor is "Anything by Nickelback" a song called "Anything". Kept whole, it warns Show mode of all their songs. */
+const WHOLE_ARTIST = /^(?:anything|nothing|(?:any|all|no) (?:songs?|music)) by /i;
 
 const unquote = (text: string): string => text.replace(QUOTED, '$1$2');
 
@@ -36,6 +38,7 @@ export function splitReadings(title: string): SongName[] {
 /** Each way to read a typed line, likeliest first. The whole line as a title is always among them. */
 export function typedReadings(line: string): SongName[] {
   const whole = { title: unquote(line), artist: '' };
+  if (WHOLE_ARTIST.test(line)) return [whole];
   const quoted = QUOTED_TITLE_FIRST.exec(line);
   if (quoted) return [{ title: quoted[1]!, artist: unquote(line.slice(quoted[0].length).trim()) }, whole];
   const sure = sureReadings(line);

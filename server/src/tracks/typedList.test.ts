@@ -17,6 +17,7 @@ test.each([
   ['Stand by Me - Ben E. King', 'Stand by Me', 'Ben E. King'],
   ['22 - Taylor Swift', '22', 'Taylor Swift'],
   ['3 - 9 to 5 - Dolly Parton', '9 to 5', 'Dolly Parton'],
+  ['Anything by Nickelback', 'Anything by Nickelback', ''],
   ['a. Yeah! - Usher', 'Yeah!', 'Usher'],
   ['First dance - At Last by Etta James', 'At Last', 'Etta James'],
   ['Father/daughter dance - My Girl - The Temptations', 'My Girl', 'The Temptations'],
