@@ -8,6 +8,7 @@ import { toast } from '@/utils/toast';
 import { useConfirm } from './useConfirm';
 import { useOverbook } from './useOverbook';
 import { useStableCallback } from './useStableCallback';
+import { useStrayTap } from './useStrayTap';
 import { useSubmit } from './useSubmit';
 import { useZodForm, type ZodForm } from './useZodForm';
 
@@ -46,6 +47,7 @@ export function useStatusMoves(): { move: MoveBooking; declining: Declining } {
   const submit = useSubmit();
   const confirm = useConfirm();
   const withOverbook = useOverbook();
+  const isStray = useStrayTap();
   const [request, setRequest] = useState<EventSummary | null>(null);
   const close = () => setRequest(null);
 
@@ -60,6 +62,7 @@ export function useStatusMoves(): { move: MoveBooking; declining: Declining } {
   });
 
   const move: MoveBooking = useStableCallback(async (event, status) => {
+    if (isStray(event.id)) return;
     if (status === 'declined') {
       form.reset();
       return setRequest(event);

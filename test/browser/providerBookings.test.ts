@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { fillEventForm } from '../support/eventForm';
 import { fileBrowser } from '../support/fileBrowser';
 import { fileServer } from '../support/fileServer';
+import { balance } from '../support/money';
 import { eventIn, freshDate } from '../support/scenarios';
 
 const server = fileServer();
@@ -29,6 +30,28 @@ test('Bookings shows what needs attention, filters and searches', async () => {
   await booth.gone('Ana & Theo');
   await booth.tap(/Thirtieth/);
   await booth.see(priya.client.email);
+});
+
+test('a double tap on Confirm leaves alone the request or payment that slides under the finger', async () => {
+  const twins = await sides({ name: 'Twins' });
+  const [first, second] = [await eventIn('requested', twins, { name: 'First' }), await eventIn('requested', twins)];
+  for (const cents of [100, 200]) await twins.client.ok.post('/payments', balance(second, 'zelle', cents));
+  const booth = await openApp(server.dj);
+  await booth.tap(/^Requested/);
+  await booth.page.clock.setFixedTime(Date.now());
+  const confirmTopRow = () => booth.page.getByRole('button', { name: 'Confirm', exact: true }).first().click();
+  await confirmTopRow();
+  await booth.gone('First');
+  await confirmTopRow();
+  await booth.tap('Review');
+  await booth.see('Not counted until you confirm it.');
+  await confirmTopRow();
+  await booth.see('Payment confirmed');
+  await confirmTopRow();
+  await booth.tap('Reject');
+  await booth.see('Reject this payment?');
+  expect(await stored(first.id)).toMatchObject({ status: 'confirmed' });
+  expect(await stored(second.id)).toMatchObject({ status: 'requested', pendingCents: 200 });
 });
 
 test('a phone booking holds its date on a promise, and its address and price can be corrected', async () => {

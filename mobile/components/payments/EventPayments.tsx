@@ -10,6 +10,7 @@ import { useAccount } from '@/contexts/AppContext';
 import { useAwaitedPayment } from '@/hooks/useAwaitedPayment';
 import { useEditor } from '@/hooks/useEditor';
 import { useMarkSeen } from '@/hooks/useMarkSeen';
+import { useStrayTap } from '@/hooks/useStrayTap';
 import { ConfirmingPayment, UnconfirmedCancel } from './CheckoutNotices';
 import { MoneyButton } from './MoneyButton';
 import { MoneyCard } from './MoneyCard';
@@ -30,6 +31,7 @@ export function EventPayments({ event }: { event: EventDetail }): ReactNode {
   const { role } = useAccount();
   const [isPaying, setPaying] = useState(false);
   const refunding = useEditor<Payment>();
+  const isStrayTap = useStrayTap();
   const { awaitedCents } = useAwaitedPayment(event);
   const pending = pendingPayments(event.payments);
   const history = event.payments.filter((payment) => !pending.includes(payment)).reverse();
@@ -61,7 +63,7 @@ export function EventPayments({ event }: { event: EventDetail }): ReactNode {
             subtitle={`Not counted until ${role === 'provider' ? 'you confirm' : 'your DJ confirms'} it.`}
           />
           {pending.map((payment) => (
-            <PendingPayment key={payment.id} event={event} payment={payment} />
+            <PendingPayment key={payment.id} event={event} payment={payment} isStrayTap={isStrayTap} />
           ))}
         </View>
       )}

@@ -13,7 +13,13 @@ import { useCanMoveMoney } from '@/hooks/usePayments';
 import { PaymentRow } from './PaymentRow';
 import { SendingDetails } from './SendingDetails';
 
-export function PendingPayment({ event, payment }: { event: EventDetail; payment: Payment }): ReactNode {
+interface Props {
+  event: EventDetail;
+  payment: Payment;
+  isStrayTap(paymentId: string): boolean;
+}
+
+export function PendingPayment({ event, payment, isStrayTap }: Props): ReactNode {
   const { role, userId } = useAccount();
   const { method, amountCents } = payment;
   const isProvider = role === 'provider';
@@ -51,7 +57,7 @@ export function PendingPayment({ event, payment }: { event: EventDetail; payment
             variant="brand"
             size="small"
             disabled={disabled || refusal !== null}
-            onPress={() => confirm(payment)}
+            onPress={() => isStrayTap(payment.id) || confirm(payment)}
             className="flex-1"
           />
         )}
