@@ -40,7 +40,7 @@ export function EventLinks({ event }: { event: EventDetail }): ReactNode {
       <ListRow icon="musical-notes-outline" title="Music" subtitle={musicSummary(event)} onPress={open('music')} />
       <ListRow icon="time-outline" title="Timeline" subtitle={joined(moments, lock)} onPress={open('timeline')} />
       <ListRow icon="card-outline" title="Payments" subtitle={paymentsSummary(event)} onPress={open('payments')} />
-      {(isClient || event.clientEmail !== null) && (
+      {(role === 'client' || event.clientEmail !== null) && (
         <ListRow
           icon="chatbubble-outline"
           title="Messages"
