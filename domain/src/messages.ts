@@ -47,7 +47,7 @@ export interface ReadReceipt {
 
 export interface EventsToServer {
   'message:send'(message: NewMessage, acknowledge: (reply: { message: Message } | { error: Refusal }) => void): void;
-  'message:read'(mark: ReadMark): void;
+  'message:read'(mark: ReadMark, acknowledge: (reply: { error?: Refusal }) => void): void;
 }
 
 export interface EventsToApp {

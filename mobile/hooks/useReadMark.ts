@@ -15,6 +15,6 @@ export function useReadMark(eventId: string, position: number | undefined): void
   const isInView = useScreenFocused() && isInFront;
 
   useEffect(() => {
-    if (isInView && position !== undefined) return live.markRead({ eventId, position });
+    if (isInView && position !== undefined) live.markRead({ eventId, position });
   }, [live, eventId, position, isInView]);
 }

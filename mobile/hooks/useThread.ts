@@ -25,6 +25,9 @@ export function useThread({ eventId, lastMessage }: ThreadSubject): OpenThread {
   const { data, error, refresh } = useResource(threadHistory(eventId));
   const unsent = useUnsentMessages(eventId);
   const isHeldUp = useStore(outbox.store, (state) => state.isHeldUp);
+  const isEventQueued = useStore(outbox.store, ({ entries }) =>
+    entries.some(({ command }) => command.type === 'event.create' && command.eventId === eventId),
+  );
   const [isLoadingOlder, setLoadingOlder] = useState(false);
 
   const history = useMemo(() => data ?? (lastMessage ? [lastMessage] : []), [data, lastMessage]);
@@ -50,7 +53,7 @@ export function useThread({ eventId, lastMessage }: ThreadSubject): OpenThread {
     error,
     refresh,
     // The server doesn't know an event that is still in the outbox, and its thread is simply empty.
-    isLoaded: data !== undefined || error?.code === 'not_found',
+    isLoaded: data !== undefined || isEventQueued || error?.code === 'not_found',
     unreadCount: unread.length,
     readablePosition: data && !hasGap(data) ? unread[0]?.position : undefined,
     hasOlder,

@@ -7,7 +7,7 @@ export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** Every call rejects with an ApiError. */
 export interface Api {
-  get<Reply>(path: string): Promise<Reply>;
+  get<Reply>(path: string, timeoutMs?: number): Promise<Reply>;
   /** Sending again with the same `key` has no second effect. */
   send<Reply>(
     method: WriteMethod,
@@ -88,7 +88,7 @@ export function createApi({ apiUrl, token, onReachable, onUnauthenticated }: Api
   }
 
   return {
-    get: (path) => replyOf(request({ url: path, timeout: ANSWER_TIMEOUT_MS })),
+    get: (url, timeout = ANSWER_TIMEOUT_MS) => replyOf(request({ url, timeout })),
     send: (method, url, data, { key, timeoutMs = WRITE_TIMEOUT_MS } = {}) =>
       replyOf(request({ method, url, data, timeout: timeoutMs, headers: key ? { 'Idempotency-Key': key } : {} })),
     upload(method, path, content, onProgress) {

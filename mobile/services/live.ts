@@ -8,19 +8,23 @@ export interface Live {
   /** Connects now instead of after the backoff. */
   connect(): void;
   /** Drops a connection that may be dead without knowing it. */
-  reconnect(): void;
+  disconnect(): void;
   /** Resolves to null when no acknowledgement comes in time. */
   sendMessage(message: NewMessage): Promise<Message | null>;
-  /** Sends the mark now and after every reconnect, since it may have been lost. Returns how to stop. */
-  markRead(mark: ReadMark): () => void;
+  /** Sends the mark now, and after every reconnect until the server has taken it. */
+  markRead(mark: ReadMark): void;
   close(): void;
 }
 
 const ACK_TIMEOUT_MS = 6000;
+const HANDSHAKE_MS = 14_000;
 const AFTER_REFUSAL_MS = 3000;
 
 export function createLive(options: { apiUrl: string; token(): string; onUnauthenticated(): void }): Live {
-  const socket: Live['socket'] = io(options.apiUrl, {
+  // Socket.IO would take a path in the address for a namespace.
+  const { origin, pathname } = new URL(`${options.apiUrl}/socket.io`);
+  const socket: Live['socket'] = io(origin, {
+    path: pathname,
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
@@ -29,6 +33,7 @@ export function createLive(options: { apiUrl: string; token(): string; onUnauthe
     // Browsers can't send the header.
     auth: (send) => send({ token: options.token() }),
   });
+  const unsentMarks = new Map<string, ReadMark>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
@@ -36,12 +41,24 @@ export function createLive(options: { apiUrl: string; token(): string; onUnauthe
     socket.io.opts.extraHeaders = { Authorization: `Bearer ${options.token()}` };
   }
 
-  function reconnect(): void {
+  function disconnect(): void {
     clearTimeout(retryTimer);
-    setBearerHeader();
-    if (!isClosed) socket.disconnect().connect();
+    socket.disconnect();
   }
 
+  function reconnect(): void {
+    disconnect();
+    setBearerHeader();
+    if (!isClosed) socket.connect();
+  }
+
+  function sendMark(mark: ReadMark): void {
+    socket.emit('message:read', mark, ({ error }) => {
+      if (!error && unsentMarks.get(mark.eventId) === mark) unsentMarks.delete(mark.eventId);
+    });
+  }
+
+  socket.on('connect', () => unsentMarks.forEach(sendMark));
   socket.io.on('reconnect_attempt', setBearerHeader);
   // Socket.IO gives up once the server has cut or refused it. The next handshake tells whether the sign-in has ended.
   socket.on('disconnect', (reason) => {
@@ -55,29 +72,30 @@ export function createLive(options: { apiUrl: string; token(): string; onUnauthe
   return {
     socket,
     connect: () => void (socket.connected || reconnect()),
-    reconnect,
+    disconnect,
     async sendMessage(message) {
-      const sentOn = socket.id;
+      let wasCut = false;
+      const noteCut = (): void => void (wasCut = true);
+      socket.on('disconnect', noteCut);
       const reply = await socket
-        .timeout(ACK_TIMEOUT_MS)
+        .timeout(ACK_TIMEOUT_MS + (socket.connected ? 0 : HANDSHAKE_MS))
         .emitWithAck('message:send', message)
         .catch(() => null);
-      if (!reply && sentOn && sentOn !== socket.id) throw noAnswer();
+      socket.off('disconnect', noteCut);
+      if (!reply && wasCut) throw noAnswer();
       if (!reply || 'message' in reply) return reply?.message ?? null;
       if (reply.error.code !== 'unauthenticated') throw new ApiError(409, reply.error);
       options.onUnauthenticated();
       throw new ApiError(401, reply.error);
     },
     markRead(mark) {
-      const send = (): void => void socket.emit('message:read', mark);
-      if (socket.connected) send();
-      socket.on('connect', send);
-      return () => void socket.off('connect', send);
+      unsentMarks.set(mark.eventId, mark);
+      if (socket.connected) sendMark(mark);
     },
     close() {
       isClosed = true;
-      clearTimeout(retryTimer);
-      socket.off().disconnect();
+      socket.off();
+      disconnect();
     },
   };
 }

@@ -62,7 +62,7 @@ export async function openAccount(firstToken: string, options: AccountOptions): 
   // Another user's cache goes. Their outbox and notes wait for them to sign in again.
   const cachePrefix = `${userId}/cache/${role}`;
   await storage.removeWhere((key) => key.includes('/cache/') && !key.startsWith(cachePrefix));
-  const cache = createCache(api, await openCacheShelf(storage, cachePrefix));
+  const cache = createCache(api, await openCacheShelf(storage, cachePrefix), connection.isOnline);
   const notes = await openNotes(storage, `${userId}/notes/`);
   const outbox = await openOutbox({
     shelf: outboxShelf(storage, `${userId}/outbox/`),
@@ -93,12 +93,22 @@ export async function openAccount(firstToken: string, options: AccountOptions): 
     renewToken().catch(() => {});
   }
 
+  function pause(): void {
+    live.disconnect();
+    void outbox.flush();
+  }
+
   live.socket
     .on('connect', () => (connection.isOnline() ? catchUp() : connection.report(true)))
-    .on('disconnect', () => void connection.probe())
+    .on('disconnect', () => connection.report(false))
     .on('event:changed', ({ eventId }) => cache.invalidate((key) => dependsOnEvent(key, eventId)))
     .on('business:changed', () => cache.invalidate(dependsOnBusiness));
-  const subscriptions = [saveAhead(cache, role), connection.onRestored(catchUp), system.onForeground(catchUp)];
+  const subscriptions = [
+    saveAhead(cache, role),
+    connection.onLost(pause),
+    connection.onRestored(catchUp),
+    system.onForeground(catchUp),
+  ];
   live.connect();
   void outbox.flush();
 

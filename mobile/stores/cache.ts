@@ -24,7 +24,7 @@ export interface CacheEntry<Data = unknown> {
 export interface Cache {
   store: StoreApi<Record<string, CacheEntry | undefined>>;
   read<Data>(resource: Resource<Data>): Data | undefined;
-  /** Loads it now, and again whenever it is invalidated. Returns how to stop. */
+  /** Loads it now, and again whenever it is invalidated or has failed for now. Returns how to stop. */
   watch<Data>(resource: Resource<Data>): () => void;
   /** Never rejects: a failure lands in the entry. Another `load`, such as of a further page, waits its turn. */
   refresh<Data>(resource: Resource<Data>, load?: Resource<Data>['load']): Promise<void>;
@@ -34,7 +34,10 @@ export interface Cache {
   close(): void;
 }
 
-export function createCache(api: Api, shelf: CacheShelf): Cache {
+const FIRST_RETRY_MS = 1000;
+const SLOWEST_RETRY_MS = 30_000;
+
+export function createCache(api: Api, shelf: CacheShelf, isOnline: () => boolean): Cache {
   const store: Cache['store'] = createStore(() =>
     Object.fromEntries(shelf.restored.map(([key, data]) => [key, { data }])),
   );
@@ -42,6 +45,9 @@ export function createCache(api: Api, shelf: CacheShelf): Cache {
   const lastLoads = new Map<string, Promise<void>>();
   const waitingRefreshes = new Set<string>();
   const updatedDuringLoad = new Set<string>();
+  const failedForNow = new Set<string>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelay = FIRST_RETRY_MS;
   let isClosed = false;
 
   const read = <Data>({ key }: Resource<Data>): Data | undefined => store.getState()[key]?.data as Data | undefined;
@@ -57,21 +63,44 @@ export function createCache(api: Api, shelf: CacheShelf): Cache {
       await shelf.save(key, toStored?.(after.data) ?? after.data, [...watched.keys()]);
   }
 
-  async function loadNow<Data>(resource: Resource<Data>, load: Resource<Data>['load']): Promise<void> {
-    const { key } = resource;
+  // Offline there is no need, since everything is loaded on reconnect.
+  function scheduleRetry(): void {
+    const isDue = (key: string): boolean => failedForNow.has(key);
+    if (![...watched.keys()].some(isDue)) return void (retryDelay = FIRST_RETRY_MS);
+    retryTimer ??= setTimeout(() => {
+      retryTimer = undefined;
+      retryDelay = Math.min(retryDelay * 2, SLOWEST_RETRY_MS);
+      if (isOnline()) invalidate(isDue);
+    }, retryDelay);
+  }
+
+  async function fetchEntry<Data>(resource: Resource<Data>, load: Resource<Data>['load']): Promise<CacheEntry<Data>> {
     try {
-      let data: Data;
-      // A reply that was on its way during an update may predate that change.
-      do {
-        if (isClosed) return;
-        updatedDuringLoad.delete(key);
-        data = await (load ? load(api, read(resource)) : api.get<Data>(key));
-      } while (updatedDuringLoad.has(key));
-      await put(resource, { data });
+      const data = await (load ? load(api, read(resource)) : api.get<Data>(resource.key));
+      failedForNow.delete(resource.key);
+      return { data };
     } catch (error) {
-      const isGone = error instanceof ApiError && (error.status === 403 || error.status === 404);
-      await put(resource, { data: isGone ? undefined : read(resource), error: refusalOf(error) });
+      const failure = error instanceof ApiError ? error : undefined;
+      if (failure?.isTemporary) failedForNow.add(resource.key);
+      else failedForNow.delete(resource.key);
+      const isGone = failure?.status === 403 || failure?.status === 404;
+      return { data: isGone ? undefined : read(resource), error: refusalOf(error) };
     }
+  }
+
+  async function loadNow<Data>(resource: Resource<Data>, load: Resource<Data>['load']): Promise<void> {
+    if (isClosed) return;
+    updatedDuringLoad.delete(resource.key);
+    const entry = await fetchEntry(resource, load);
+    if (isClosed) return;
+    // A reply that was on its way during an update may predate that change.
+    if (updatedDuringLoad.has(resource.key)) return loadNow(resource, load);
+    scheduleRetry();
+    await put(resource, entry);
+  }
+
+  function invalidate(matches: (key: string) => boolean = () => true): void {
+    for (const [key, { resource }] of watched) if (matches(key)) void refresh(resource);
   }
 
   function refresh<Data>(resource: Resource<Data>, load?: Resource<Data>['load']): Promise<void> {
@@ -106,9 +135,10 @@ export function createCache(api: Api, shelf: CacheShelf): Cache {
       const data = change(read(resource));
       if (data !== read(resource)) await put(resource, { data });
     },
-    invalidate(matches = () => true) {
-      for (const [key, { resource }] of watched) if (matches(key)) void refresh(resource);
+    invalidate,
+    close() {
+      isClosed = true;
+      clearTimeout(retryTimer);
     },
-    close: () => void (isClosed = true),
   };
 }

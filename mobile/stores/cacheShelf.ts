@@ -1,4 +1,5 @@
 import type { Storage } from '@/services/system';
+import { readValues } from './storedValues';
 
 // Android stores 6 MB in all and can't read back a value over 2 MB. The rest is left for the outbox.
 const MAX_TOTAL_BYTES = 3_000_000;
@@ -16,8 +17,8 @@ export interface CacheShelf {
 const sizeOf = (text: string): number => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
 export async function openCacheShelf(storage: Storage, prefix: string): Promise<CacheShelf> {
-  const stored = (await storage.readAll(prefix).catch(() => []))
-    .map(([key, text]) => ({ key, size: sizeOf(text), ...(JSON.parse(text) as { savedAt: number; data: unknown }) }))
+  const stored = (await readValues<{ savedAt: number; data: unknown }>(storage, prefix).catch(() => []))
+    .map(({ key, text, value }) => ({ ...value, key, size: sizeOf(text) }))
     .sort((a, b) => a.savedAt - b.savedAt);
   const sizes = new Map(stored.map(({ key, size }) => [key, size]));
   const total = (): number => [...sizes.values()].reduce((sum, size) => sum + size, 0);

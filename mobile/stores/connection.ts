@@ -6,15 +6,18 @@ import type { System } from '@/services/system';
 export interface Connection {
   store: StoreApi<{ isOnline: boolean }>;
   isOnline(): boolean;
-  report(isOnline: boolean): void;
+  /** One request can go unanswered while all others work, so that only prompts a probe. */
+  report(wasAnswered: boolean): void;
   /** Asks the server now. */
   probe(): Promise<boolean>;
+  onLost(listener: () => void): () => void;
   onRestored(listener: () => void): () => void;
   close(): void;
 }
 
 const FIRST_PROBE_MS = 500;
 const SLOWEST_PROBE_MS = 8000;
+const SILENCE_MS = 6000;
 
 export function createConnection(apiUrl: string, system: System): Connection {
   const store = createStore(() => ({ isOnline: true }));
@@ -22,9 +25,11 @@ export function createConnection(apiUrl: string, system: System): Connection {
   const isOnline = (): boolean => store.getState().isOnline;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let probeDelay = FIRST_PROBE_MS;
+  let openProbes = 0;
+  let answers = 0;
   let isClosed = false;
 
-  function report(isReachable: boolean): void {
+  function settle(isReachable: boolean): void {
     clearTimeout(probeTimer);
     if (isClosed) return;
     if (isReachable) probeDelay = FIRST_PROBE_MS;
@@ -32,24 +37,46 @@ export function createConnection(apiUrl: string, system: System): Connection {
     if (isReachable !== isOnline()) store.setState({ isOnline: isReachable });
   }
 
+  function report(wasAnswered: boolean): void {
+    if (wasAnswered) {
+      answers++;
+      settle(true);
+    } else if (isOnline() && openProbes === 0) void probe();
+  }
+
   async function probe(): Promise<boolean> {
+    if (isClosed) return false;
+    const answersBefore = answers;
     probeDelay = Math.min(probeDelay * 2, SLOWEST_PROBE_MS);
-    await api.get('/health').catch(() => {});
+    openProbes++;
+    const isSilent = await api.get('/health', isOnline() ? SILENCE_MS : undefined).then(
+      () => false,
+      ({ status }) => status === 0,
+    );
+    openProbes--;
+    // Another request was answered meanwhile, so this silence may be old news.
+    if (isSilent && answers !== answersBefore) return probe();
+    if (isSilent) settle(false);
     return isOnline();
   }
 
-  const stopListening = system.onNetworkChange((isConnected) => (isConnected ? void probe() : report(false)));
+  const subscriptions = [
+    system.onNetworkChange((isConnected) => (isConnected ? void probe() : settle(false))),
+    system.onForeground(probe),
+  ];
+  void probe();
 
   return {
     store,
     isOnline,
     report,
     probe,
+    onLost: (listener) => store.subscribe((state) => state.isOnline || listener()),
     onRestored: (listener) => store.subscribe((state) => state.isOnline && listener()),
     close() {
       isClosed = true;
       clearTimeout(probeTimer);
-      stopListening();
+      for (const stop of subscriptions) stop();
     },
   };
 }

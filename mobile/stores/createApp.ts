@@ -89,8 +89,9 @@ export function createApp({ apiUrl: givenUrl, device, system, searchSongs }: App
     device.reportCrash(error);
     leave({ hasExpired: false });
   });
-  void inTurn(finishSigningOut);
-  connection.onRestored(() => void inTurn(finishSigningOut));
+  const revoke = (): void => void inTurn(finishSigningOut);
+  const subscriptions = [connection.onRestored(revoke), system.onForeground(revoke)];
+  revoke();
 
   return {
     device,
@@ -116,11 +117,11 @@ export function createApp({ apiUrl: givenUrl, device, system, searchSongs }: App
         await storage.removeWhere((key) => key.startsWith(`${lastUserId}/`));
         await storage.write(SIGNING_OUT, 'true');
       });
-      void inTurn(finishSigningOut);
+      revoke();
     },
     close() {
       session.getState().account?.close();
-      connection.close();
+      for (const stop of [...subscriptions, connection.close]) stop();
     },
   };
 }

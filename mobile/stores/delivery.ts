@@ -15,9 +15,15 @@ export async function deliver(
 ): Promise<unknown> {
   if (command.type !== 'message.send')
     return api.send(...requestFor(command), { key: id, timeoutMs: ANSWER_TIMEOUT_MS });
-  const message = await live.sendMessage({ eventId: command.eventId, body: command.body.text, clientId: id });
+  let wasOffline = false;
+  const stopWatching = connection.onLost(() => (wasOffline = true));
+  const message = await live
+    .sendMessage({ eventId: command.eventId, body: command.body.text, clientId: id })
+    .finally(stopWatching);
   if (message) return message;
-  live.reconnect();
+  if (wasOffline) throw noAnswer();
+  live.disconnect();
+  live.connect();
   throw (await connection.probe())
     ? new ApiError(408, { code: 'unacknowledged', message: 'The server didn’t confirm this message' })
     : noAnswer();

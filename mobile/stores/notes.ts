@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Storage } from '@/services/system';
+import { readValues } from './storedValues';
 
 /** Small values that stay on this phone, such as drafts. */
 export interface Notes {
@@ -10,10 +11,8 @@ export interface Notes {
 }
 
 export async function openNotes(storage: Storage, prefix: string): Promise<Notes> {
-  const stored = await storage.readAll(prefix);
-  const store: Notes['store'] = createStore(() =>
-    Object.fromEntries(stored.map(([name, text]) => [name, JSON.parse(text)])),
-  );
+  const stored = await readValues(storage, prefix);
+  const store: Notes['store'] = createStore(() => Object.fromEntries(stored.map(({ key, value }) => [key, value])));
   let isClosed = false;
   return {
     store,

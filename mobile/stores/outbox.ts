@@ -15,7 +15,8 @@ export interface Outbox {
   /** For a form, which shows a refusal itself while it is open. Resolves as queued when the write has to wait. */
   submit(command: Command, isOpen?: () => boolean): Promise<Outcome>;
   retry(id: string): void;
-  discard(id: string): void;
+  /** False when it is too late, because the write is sent or on its way. */
+  discard(id: string): boolean;
   /** Listeners put an accepted write into the cache before it leaves the outbox. */
   onSent(listener: (entry: OutboxEntry, reply: unknown) => unknown): void;
   flush(): Promise<void>;
@@ -48,6 +49,7 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   const unsaved = new Set<string>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelay = FIRST_RETRY_MS;
+  let sendingId: string | undefined;
   let isFlushing = false;
   let isClosed = false;
 
@@ -85,6 +87,7 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   }
 
   async function attempt(entry: OutboxEntry): Promise<'done' | 'later'> {
+    sendingId = entry.id;
     try {
       const reply = await send(entry);
       if (isClosed) return 'later';
@@ -93,6 +96,7 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
       await remove(entry.id);
       answerForm(entry.id, { status: 'sent', reply });
     } catch (error) {
+      sendingId = undefined;
       if (isClosed || !(error instanceof ApiError) || error.isTemporary) return 'later';
       await refuse(entry, error.refusal);
     }
@@ -101,6 +105,7 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
   }
 
   async function flush(): Promise<void> {
+    if (!isOnline() && entries().some(isQueued)) holdUp();
     if (isFlushing || isClosed) return;
     isFlushing = true;
     clearTimeout(retryTimer);
@@ -129,7 +134,6 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
     store.setState({ entries: [...entries().filter((other) => other.id !== id), entry] });
     await shelf.save(entry).catch(() => refuse(entry, STORAGE_FULL));
     unsaved.delete(id);
-    if (!isOnline()) holdUp();
     await flush();
   }
 
@@ -152,7 +156,11 @@ export async function openOutbox({ shelf, send, describe, isOnline, newId }: Out
       const entry = entries().find((candidate) => candidate.id === id);
       if (entry?.refusal) void append(entry);
     },
-    discard: (id) => void remove(id).then(flush),
+    discard(id) {
+      const isWaiting = id !== sendingId && entries().some((entry) => entry.id === id);
+      if (isWaiting) void remove(id).then(flush);
+      return isWaiting;
+    },
     onSent: (listener) => void sentListeners.push(listener),
     flush,
     close() {

@@ -1,6 +1,7 @@
 import type { Refusal } from '@dancecard/domain/refusal';
 import type { Storage } from '@/services/system';
 import type { Command } from './commands';
+import { readValues } from './storedValues';
 
 export interface OutboxEntry {
   /** Its Idempotency-Key, or a message's clientId. */
@@ -26,12 +27,10 @@ export interface OutboxShelf {
 export function outboxShelf(storage: Storage, prefix: string): OutboxShelf {
   return {
     async read() {
-      const stored = (await storage.readAll(prefix)).map(
-        ([, text]) => JSON.parse(text) as { format: number; entry: OutboxEntry },
-      );
+      const stored = await readValues<{ format: number; entry?: OutboxEntry }>(storage, prefix);
       // Entries written by a later release are left for it.
       return stored
-        .flatMap(({ format, entry }) => (format === FORMAT ? [entry] : []))
+        .flatMap(({ value: { format, entry } }) => (format === FORMAT && entry?.command ? [entry] : []))
         .sort((a, b) => a.position - b.position);
     },
     save: (entry) => storage.write(prefix + entry.id, JSON.stringify({ format: FORMAT, entry })),

@@ -1,12 +1,26 @@
 import type { Role } from '@dancecard/domain/accounts';
+import { monthAround } from '@dancecard/domain/bookingCalendar';
 import { currentDate } from '@dancecard/domain/business';
 import { isBooked, isOpen } from '@dancecard/domain/status';
 import { addDays } from '@dancecard/domain/time';
 import type { Cache, Resource } from './cache';
-import { eventDetail, eventList, overview, packages, profile, settings } from './resources';
+import {
+  blockedDates,
+  eventDetail,
+  eventList,
+  libraryStatus,
+  overview,
+  packages,
+  profile,
+  settings,
+} from './resources';
 import { threadHistory, threadList } from './threads';
 
 const PROVIDER_DAYS_AHEAD = 14;
+
+function providerLists(today: string): Resource<unknown>[] {
+  return [eventList(), eventList({ attention: true }), eventList(monthAround(today)), blockedDates, libraryStatus];
+}
 
 /** Most needed first, which is also the order in which the cache protects them. */
 function neededOffline(cache: Cache, role: Role): Resource<unknown>[] {
@@ -31,6 +45,7 @@ function neededOffline(cache: Cache, role: Role): Resource<unknown>[] {
     ...ids.map(eventDetail),
     threadList,
     ...ids.map(threadHistory),
+    ...(role === 'provider' && today ? providerLists(today) : []),
   ];
 }
 

@@ -58,6 +58,7 @@ export async function headlessPhone(server, email) {
       await phone.app.signIn(address, server.codeFor(address));
       await expect.poll(() => phone.account.live.socket.connected).toBe(true);
     },
+    reportNetwork: (isConnected) => onNetworkChange(isConnected),
     goOffline() {
       network.cut();
       onNetworkChange(false);

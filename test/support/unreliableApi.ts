@@ -5,15 +5,19 @@ import { connect } from 'node:net';
 /**
  * A loopback proxy for the API and its socket. Each write takes the next of `fates`: 'delivered' (the default), 'dropped',
  * 'reply lost', or `{status, body}` to answer in the server's place. While `losesSocketReplies`, the server's frames vanish.
+ * A read takes its path's fate in `readFates`. The fate 'hangs' is never answered.
  */
 export async function startUnreliableApi(url) {
   const target = { host: '127.0.0.1', port: Number(new URL(url).port) };
   const sockets = new Set();
-  const network = { fates: [], losesSocketReplies: false };
+  const upgraded = new Set();
+  const network = { fates: [], readFates: {}, losesSocketReplies: false };
   let isCut = false;
 
   const proxy = createServer((request, response) => {
-    const fate = (request.method !== 'GET' && network.fates.shift()) || 'delivered';
+    const isRead = request.method === 'GET';
+    const fate = (isRead ? network.readFates[request.url] : network.fates.shift()) ?? 'delivered';
+    if (fate === 'hangs') return;
     if (fate === 'dropped') return request.socket.destroy();
     if (fate.status) return response.writeHead(fate.status).end(fate.body);
     const { method, headers, url: path, socket } = request;
@@ -36,6 +40,7 @@ export async function startUnreliableApi(url) {
       [far, near],
     ])
       one.on('error', () => {}).on('close', () => other.destroy());
+    upgraded.add(near);
     near.pipe(far);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -47,6 +52,8 @@ export async function startUnreliableApi(url) {
   return Object.assign(network, {
     url: `http://127.0.0.1:${proxy.address().port}`,
     cut,
+    /** Open WebSockets stay open but deliver nothing more, as when a phone changes networks. */
+    strandSockets: () => upgraded.forEach((socket) => socket.unpipe().resume()),
     restore: () => void (isCut = false),
     stop: () => (cut(), proxy.close()),
   });

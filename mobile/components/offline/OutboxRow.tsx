@@ -7,6 +7,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { typedTextOf } from '@/stores/commandWording';
 import type { OutboxEntry } from '@/stores/outboxShelf';
 import { copyText } from '@/utils/clipboard';
+import { toast } from '@/utils/toast';
 
 export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const { id, command, label, refusal } = entry;
@@ -15,8 +16,8 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const typed = typedTextOf(command);
 
   async function discard() {
-    if (await confirm({ title: 'Discard this change?', message: label, confirmLabel: 'Discard', destructive: true }))
-      outbox.discard(id);
+    const question = { title: 'Discard this change?', message: label, confirmLabel: 'Discard', destructive: true };
+    if ((await confirm(question)) && !outbox.discard(id)) toast.error('Too late to discard: it’s already on its way.');
   }
 
   return (

@@ -53,6 +53,9 @@ export function createLive(databaseUrl: string, log: Logger): Live {
     transports: ['websocket'],
     maxHttpBufferSize: MAX_BODY_BYTES,
     serveClient: false,
+    // An idle phone learns that its signal is gone only from a missed ping.
+    pingInterval: 5000,
+    pingTimeout: 10_000,
   });
   const { adapter, sockets } = io.sockets;
   const dropConnections = (): void => sockets.forEach((socket) => socket.conn.close());
