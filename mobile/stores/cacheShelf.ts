@@ -24,9 +24,10 @@ export async function openCacheShelf(storage: Storage, prefix: string): Promise<
   const total = (): number => [...sizes.values()].reduce((sum, size) => sum + size, 0);
 
   // The server has everything that the cache has, so a failure here loses nothing.
-  async function remove(key: string): Promise<void> {
+  // In a debug build, Hermes hides an async function's parameters from the function declarations inside it.
+  const remove = async (key: string): Promise<void> => {
     if (sizes.delete(key)) await storage.remove(prefix + key).catch(() => {});
-  }
+  };
 
   return {
     restored: stored.map(({ key, data }) => [key, data]),

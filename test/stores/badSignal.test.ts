@@ -41,6 +41,17 @@ test('a message queued while the phone changed networks is sent on a new socket'
   expect([await storedMessages(client, event), phone.entries]).toMatchObject([[{ body: 'Off the Wi-Fi' }], []]);
 });
 
+test('a handshake that hangs is closed once the app gives up on it', async () => {
+  const { network } = phone;
+  phone.account.live.disconnect();
+  await expect.poll(network.countSockets).toBe(0);
+  network.losesSocketReplies = true;
+  phone.account.live.connect();
+  await expect.poll(network.countSockets).toBe(1);
+  phone.account.live.disconnect();
+  await expect.poll(network.countSockets).toBe(0);
+});
+
 test("a write that hangs closes its form as soon as the signal goes, and can't be discarded while it may land", async () => {
   const { outbox } = phone.account;
   phone.network.fates = ['hangs'];

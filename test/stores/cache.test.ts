@@ -1,6 +1,7 @@
+import { monthAround } from '@dancecard/domain/bookingCalendar';
 import { addDays } from '@dancecard/domain/time';
 import { expect, test } from 'vitest';
-import { eventDetail } from '@/stores/resources';
+import { blockedDates, eventDetail, eventList } from '@/stores/resources';
 import { fileServer } from '../support/fileServer';
 import { headlessPhone } from '../support/headlessPhone';
 import { eventFields, eventIn } from '../support/scenarios';
@@ -33,6 +34,17 @@ test("a client's open events and the provider's next 14 days open after an offli
     expect(songCounts(phone, ids)).toEqual(expected);
     await expect.poll(phone.app.connection.isOnline).toBe(false);
   }
+});
+
+test("a provider's bookings and this month's calendar open after an offline cold start, unopened", async () => {
+  const phone = await headlessPhone(server, server.dj.email);
+  const month = eventList(monthAround(server.services.today()));
+  const missing = () =>
+    [eventList(), eventList({ attention: true }), month, blockedDates].filter((list) => !phone.shown(list));
+  await expect.poll(missing).toEqual([]);
+  phone.goOffline();
+  await phone.restart();
+  expect(missing()).toEqual([]);
 });
 
 test("the stored cache stays under half of Android's allowance, and plans saved ahead are the last to go", async () => {

@@ -40,7 +40,7 @@ export async function startUnreliableApi(url) {
       [far, near],
     ])
       one.on('error', () => {}).on('close', () => other.destroy());
-    upgraded.add(near);
+    upgraded.add(near.on('end', () => upgraded.delete(near)).on('close', () => upgraded.delete(near)));
     near.pipe(far);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -52,6 +52,7 @@ export async function startUnreliableApi(url) {
   return Object.assign(network, {
     url: `http://127.0.0.1:${proxy.address().port}`,
     cut,
+    countSockets: () => upgraded.size,
     /** Open WebSockets stay open but deliver nothing more, as when a phone changes networks. */
     strandSockets: () => upgraded.forEach((socket) => socket.unpipe().resume()),
     restore: () => void (isCut = false),

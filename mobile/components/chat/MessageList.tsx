@@ -69,6 +69,8 @@ export function MessageList({ eventId, thread, ref }: Props): ReactNode {
         renderItem={renderLine}
         initialNumToRender={15}
         windowSize={9}
+        // On Android, text in clipped rows can't be selected.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={holdPosition}
         contentContainerClassName={`grow justify-end px-6 py-3 ${contentColumn}`}
