@@ -24,8 +24,8 @@ function Themed({ children }: PropsWithChildren) {
 /** The whole app. Each entry point hands it the outside world, and as children any dialogs of its own. */
 export function Root({ app, children }: PropsWithChildren<{ app: App }>): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ Onest_400Regular, Onest_500Medium, Onest_600SemiBold, ...Ionicons.font });
-  const isRestored = useStore(app.session, ({ account }) => account !== undefined);
-  const ready = isRestored && (fontsLoaded || fontError !== null);
+  const account = useStore(app.session, (session) => session.account);
+  const ready = account !== undefined && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -36,7 +36,7 @@ export function Root({ app, children }: PropsWithChildren<{ app: App }>): ReactN
     <AppProvider app={app}>
       <StatusBar style="dark" />
       <CrashBoundary onCrash={app.device.reportCrash}>
-        <KitProvider>
+        <KitProvider dialogScope={account}>
           <ExpoRoot context={routes} wrapper={Themed} />
           {children}
         </KitProvider>

@@ -18,13 +18,9 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={stage === 'nameless'}>
           <Stack.Screen name="(auth)/welcome" />
         </Stack.Protected>
-        <Stack.Protected guard={stage === 'client'}>
-          <Stack.Screen name="(client)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'provider'}>
-          <Stack.Screen name="(provider)" />
-        </Stack.Protected>
         <Stack.Protected guard={isInside}>
+          <Stack.Screen name="(client)" />
+          <Stack.Screen name="(provider)" />
           <Stack.Screen name="events" />
           <Stack.Screen name="outbox" />
         </Stack.Protected>

@@ -55,11 +55,13 @@ test('Profile saves a name and a phone, and signing out leaves nothing behind', 
   expect(await storedKeys(phone)).not.toContain(client.id);
 });
 
-test('an expired token sends the user back to sign-in', async () => {
+test('an expired token sends the user back to sign-in, and closes their dialog', async () => {
   const phone = await openApp(await server.client(), '/profile');
-  await phone.see('Maya Ortiz');
+  await phone.tap('Delete account');
+  await phone.see('Delete for good');
   server.clock.advance({ days: 31 });
   await phone.see('Your sign-in has ended. Sign in again to carry on.');
+  await phone.gone('Delete for good');
 });
 
 test('an account is deleted only once its booking is settled', async () => {

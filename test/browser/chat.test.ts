@@ -139,8 +139,7 @@ test('after an offline cold start the newest messages, a queued one and the draf
 test('offline, a provider can read and answer the last message of a thread that they never opened', async () => {
   const { event, socket } = await newThread(server);
   await say(socket, event, 'The gate code is 4711');
-  const booth = await openApp(server.dj);
-  await booth.tap(/^Messages/);
+  const booth = await openApp(server.dj, '/messages');
   await booth.see('The gate code is 4711');
   await booth.context.setOffline(true);
   await booth.see('Offline');

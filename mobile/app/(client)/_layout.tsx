@@ -1,1 +1,6 @@
-export { Stack as default } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { RoleStack } from '@/components/RoleStack';
+
+export default function ClientLayout(): ReactNode {
+  return <RoleStack owner="client" />;
+}

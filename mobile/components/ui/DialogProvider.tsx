@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { DialogContext, type Question } from '@/contexts/DialogContext';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -8,9 +8,10 @@ interface OpenQuestion extends Question {
   resolve(value: string | null): void;
 }
 
-/** Shows the questions of useConfirm and useChoice. A new one cancels any that is still open. */
-export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
+/** Shows the questions of useConfirm and useChoice. A new question, or a new `scope`, closes one that is still open. */
+export function DialogProvider({ scope, children }: PropsWithChildren<{ scope?: unknown }>): ReactNode {
   const [open, setOpen] = useState<OpenQuestion | null>(null);
+  useEffect(() => () => setOpen(null), [scope]);
   const ask = useCallback(
     <Value extends string>(question: Question<Value>) =>
       new Promise<Value | null>((resolve) =>
