@@ -12,6 +12,8 @@ const PERSONAL_TABLES = ['messages', 'activity', 'dedications', 'timeline_items'
 /** Personal details, messages and plans go. Events that money touched stay, without them, as payment records. */
 export async function deleteAccount(work: UserWork): Promise<void> {
   const { services, tx, actor } = work;
+  // Signing in locks the code before the user, so this does too.
+  await tx.run('delete from sign_in_codes where email = (select email from users where id = $1)', [actor.id]);
   await lockUser(tx, actor.id);
   const events = await lockEventsOf(work, actor.id);
   enforce(checkAccountDeletion(events));
@@ -44,7 +46,6 @@ export async function deleteAccount(work: UserWork): Promise<void> {
     actor.id,
     eventIds.map((id) => `%${id}%`),
   ]);
-  await tx.run('delete from sign_in_codes where email = (select email from users where id = $1)', [actor.id]);
   await tx.run('delete from sessions where user_id = $1', [actor.id]);
   await tx.run("update users set email = null, display_name = '', phone = null where id = $1", [actor.id]);
   tx.afterCommit(() => {
