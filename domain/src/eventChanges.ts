@@ -17,17 +17,6 @@ const WORDING: Record<keyof EventFields, [label: string, show: (event: EventFiel
   requirements: ['Special requirements', (event) => quoted(event.requirements)],
 };
 
-/** The entries of `after` that differ from `before`: all that an edit carries. */
-export function changedFields<Fields extends object>(
-  before: { [Key in keyof Fields]?: unknown },
-  after: Fields,
-): Partial<Fields> {
-  const changed = Object.entries(after).filter(
-    ([key, value]) => value !== undefined && value !== before[key as keyof Fields],
-  );
-  return Object.fromEntries(changed) as Partial<Fields>;
-}
-
 /** A sentence for each detail that changed, from what to what. */
 export function describeChanges(before: EventFields, after: EventFields): string[] {
   return Object.entries(WORDING)

@@ -1,5 +1,6 @@
 import type { Role } from './accounts';
 import { depositDueCents, type Ledger } from './ledger';
+import { MAX_COUNT } from './limits';
 import { formatMoney, formatPrice } from './money';
 import { CHECKOUT_MINUTES, isCheckoutMethod, type Checkout, type Payment, type PaymentKind } from './payments';
 import { refuse, type Refusal } from './refusal';
@@ -20,6 +21,12 @@ type Offer = Pick<Payment, 'method' | 'kind' | 'amountCents'>;
 /** Whether a payment of this kind would take a place on the event's date. */
 export function takesDate(event: Payable, kind: PaymentKind): boolean {
   return kind === 'deposit' && !event.holdsDate && !isCalledOff(event.status);
+}
+
+/** `held` counts the client's other events that hold a date with nothing paid. */
+export function checkUnpaidHolds(held: number): Refusal | null {
+  const message = `You can hold at most ${MAX_COUNT.unpaidHolds} dates with unpaid deposits. Settle or withdraw one first`;
+  return held >= MAX_COUNT.unpaidHolds ? refuse('too_many_holds', message) : null;
 }
 
 /** What to ask for next: the rest of the deposit, then the balance that no pending payment covers. */

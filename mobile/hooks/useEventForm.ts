@@ -1,6 +1,6 @@
 import { eventFormSchema } from '@dancecard/domain/bookingForms';
 import { checkDeposit } from '@dancecard/domain/business';
-import { changedFields } from '@dancecard/domain/eventChanges';
+import { changedFields } from '@dancecard/domain/changedFields';
 import { checkDate, checkHours, type EventRecord, type NewEvent } from '@dancecard/domain/events';
 import type { EventPlace } from '@dancecard/domain/nextStep';
 import type { Refusal } from '@dancecard/domain/refusal';

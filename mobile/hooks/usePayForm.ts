@@ -5,6 +5,7 @@ import {
   checkBesideCheckout,
   checkBesidePending,
   checkNewPayment,
+  checkUnpaidHolds,
   pendingInTheWay,
   suggestedCents,
   takesDate,
@@ -13,7 +14,7 @@ import { isCheckoutMethod, paymentFormSchema, type PaymentMethod } from '@dancec
 import { refuseField, type Refusal } from '@dancecard/domain/refusal';
 import { useState } from 'react';
 import { useAccount } from '@/contexts/AppContext';
-import { dateAvailability } from '@/stores/resources';
+import { dateAvailability, eventList } from '@/stores/resources';
 import type { CheckoutFlow } from './useCheckout';
 import { useCreateOnce } from './useCreateOnce';
 import { usePaymentMoves } from './usePaymentMoves';
@@ -63,6 +64,15 @@ export function usePayForm(event: EventDetail, { methods, startCheckout, onPaid 
     return Boolean(cache.read(date)?.unavailable.length);
   }
 
+  /** Asked before the provider's details are shown, since the server would say so only after the money has gone. */
+  function checkOtherHolds(): Refusal | null {
+    const events = cache.read(eventList())?.flatMap((page) => page.items) ?? [];
+    const unpaid = events.filter(
+      ({ status, holdsDate, paidCents }) => status === 'requested' && holdsDate && paidCents === 0,
+    );
+    return takesDate(event, kind) ? checkUnpaidHolds(unpaid.length) : null;
+  }
+
   const form = useZodForm({
     schema: paymentFormSchema,
     initialValues: {
@@ -77,7 +87,10 @@ export function usePayForm(event: EventDetail, { methods, startCheckout, onPaid 
     }),
     async onSubmit({ amount: amountCents, method, externalRef }): Promise<Refusal | null | void> {
       const offer = { eventId: event.id, kind, amountCents, method };
-      const refusal = checkNewPayment(event, offer, 'client', today) ?? checkBesideCheckout(event.checkout, offer);
+      const refusal =
+        checkNewPayment(event, offer, 'client', today) ??
+        checkBesideCheckout(event.checkout, offer) ??
+        checkOtherHolds();
       if (refusal) return fixedCents ? refusal : refuseField('amount', refusal.message);
       if (takesDate(event, kind) && (await hasDateGone())) return;
 

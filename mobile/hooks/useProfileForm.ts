@@ -1,5 +1,5 @@
 import { profileSchema, type User } from '@dancecard/domain/accounts';
-import { changedFields } from '@dancecard/domain/eventChanges';
+import { changedFields } from '@dancecard/domain/changedFields';
 import { useSubmit } from './useSubmit';
 import { useZodForm, type ZodForm } from './useZodForm';
 

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { fileBrowser } from '../support/fileBrowser';
 import { balance, deposit, moneyServer } from '../support/money';
-import { eventFields } from '../support/scenarios';
+import { eventFields, goldenDraft } from '../support/scenarios';
 
 const server = moneyServer();
 const openApp = fileBrowser(server);
@@ -185,4 +185,15 @@ test('nobody is told where to send money for a date that another client has just
   await phone.tap('Continue with Venmo');
   await phone.see(/is not available/);
   expect(await phone.text('@Night-Owl-DJs').count()).toBe(0);
+});
+
+test('nor for a fourth date held unpaid', async () => {
+  const booking = await server.draft();
+  for (let held = 0; held < 3; held++)
+    await booking.client.ok.post('/payments', deposit(await goldenDraft(booking.client), 'cash'));
+  const phone = await openPaySheet(booking, 'Pay deposit');
+  await phone.tap(/^Zelle/);
+  await phone.tap('Continue with Zelle');
+  await phone.see(/at most 3 dates with unpaid deposits/);
+  expect(await phone.text(ZELLE).count()).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createSquareGateway } from '@dancecard/server/payments/square/gateway';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { deposit, moneyServer, outcome, payByCard } from '../support/money';
+import { balance, deposit, moneyServer, outcome, payByCard } from '../support/money';
 import { freshDate } from '../support/scenarios';
 import { startTestServer } from '../support/testServer';
 
@@ -33,6 +33,20 @@ describe('making a link', () => {
       expect((await payByCard(server.square, client, deposit(event))).state).toBe('confirmed');
     },
   );
+
+  test('one Idempotency-Key can be tried again after an outage, and opens no second checkout once paid', async () => {
+    const { client, event } = await namedDraft();
+    await server.dj.ok.post('/payments', deposit(event, 'cash'));
+    const start = () =>
+      client.post('/payments/checkout', balance(event, 'card', 5000), { 'idempotency-key': event.id });
+    server.square.faults.set('createLink', 'fail');
+    expect(outcome(await start())).toBe('503 unavailable');
+    server.square.faults.clear();
+    const { id, url } = (await start()).body;
+    server.square.seller.pay(url);
+    await server.deliverWithheld();
+    expect((await start()).body).toMatchObject({ id, state: 'paid' });
+  });
 
   test('a link that we never stored is found again and closed', async () => {
     const { client, event } = await namedDraft();

@@ -1,6 +1,6 @@
 import { packageFormSchema } from '@dancecard/domain/bookingForms';
 import { checkDeposit, type Package } from '@dancecard/domain/business';
-import { changedFields } from '@dancecard/domain/eventChanges';
+import { changedFields } from '@dancecard/domain/changedFields';
 import { formatDollars } from '@dancecard/domain/money';
 import type { ReactNode } from 'react';
 import { PriceFields } from '@/components/bookings/PriceFields';

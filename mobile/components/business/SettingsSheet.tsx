@@ -1,6 +1,6 @@
 import { settingsFormSchema } from '@dancecard/domain/bookingForms';
 import type { Settings } from '@dancecard/domain/business';
-import { changedFields } from '@dancecard/domain/eventChanges';
+import { changedFields } from '@dancecard/domain/changedFields';
 import type { ReactNode } from 'react';
 import { EditorSheet, Field } from '@/components/ui';
 import type { EditorProps } from '@/hooks/useEditor';

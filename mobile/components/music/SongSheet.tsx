@@ -3,12 +3,12 @@ import { MAX_LENGTH } from '@dancecard/domain/limits';
 import { LIST_LABELS, songEditSchema, type Song, type SongEdit } from '@dancecard/domain/music';
 import { excerpt } from '@dancecard/domain/words';
 import type { ReactNode } from 'react';
+import { changedFields } from '@dancecard/domain/changedFields';
 import { ChoiceChips, EditorSheet, Field } from '@/components/ui';
 import type { EditorProps } from '@/hooks/useEditor';
 import { useSongPrompts } from '@/hooks/useSongPrompts';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useZodForm } from '@/hooks/useZodForm';
-import { changedFields } from '@/utils/changedFields';
 import { toast } from '@/utils/toast';
 import { LIST_OPTIONS } from './segments';
 

@@ -1,8 +1,8 @@
-import { MAX_COUNT } from '@dancecard/domain/limits';
+import { checkUnpaidHolds } from '@dancecard/domain/paying';
 import { formatDate } from '@dancecard/domain/time';
 import { isLiveCheckout } from '../payments/liveCheckout';
 import type { Queries } from '../platform/database';
-import { conflict } from '../platform/errors';
+import { conflict, enforce } from '../platform/errors';
 import type { UserWork, Work } from '../platform/services';
 import { takeLock } from '../platform/sql';
 
@@ -62,10 +62,5 @@ export async function limitUnpaidHolds({ tx, now }: Work, event: { id: string; c
     `select from events holder where client_id = $1 and id <> $2 and paid_cents = 0 and status in ('draft', 'requested') and ${takesPlace('$3')}`,
     [event.clientId, event.id, now],
   );
-  if (held >= MAX_COUNT.unpaidHolds) {
-    throw conflict(
-      'too_many_holds',
-      `You can hold at most ${MAX_COUNT.unpaidHolds} dates with unpaid deposits. Settle or withdraw one first`,
-    );
-  }
+  enforce(checkUnpaidHolds(held));
 }

@@ -1,6 +1,6 @@
 import { checkDeposit } from '@dancecard/domain/business';
 import { checkPackageChoice, packageTerms, type PackageChoice } from '@dancecard/domain/events';
-import { changedFields } from '@dancecard/domain/eventChanges';
+import { changedFields } from '@dancecard/domain/changedFields';
 import { formatMoney } from '@dancecard/domain/money';
 import { offerFor } from '@dancecard/domain/offers';
 import { isBooked } from '@dancecard/domain/status';

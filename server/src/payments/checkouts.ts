@@ -3,6 +3,8 @@ import { checkBesideCheckout } from '@dancecard/domain/paying';
 import { CHECKOUT_MINUTES, type Checkout, type NewCheckout } from '@dancecard/domain/payments';
 import { announceChange, lockEvent } from '../bookings/lockedEvent';
 import { conflict, enforce, unavailable } from '../platform/errors';
+import { forgetReply } from '../platform/idempotency';
+import type { Call } from '../platform/route';
 import { transact, type Actor, type Services, type UserWork } from '../platform/services';
 import { abandonCheckout, closeLink, ensureLink } from './checkoutLinks';
 import { lockCheckout, readCheckout, setCheckoutState } from './checkoutQueries';
@@ -33,21 +35,22 @@ async function reserveCheckout(work: UserWork, input: NewCheckout): Promise<stri
   return id;
 }
 
-export async function startCheckout(services: Services, actor: Actor, input: NewCheckout): Promise<Checkout> {
+export async function startCheckout({ services, actor, write }: Call, input: NewCheckout): Promise<Checkout> {
   gatewayOf(services);
   await services.rateLimits.take('checkouts', actor.id);
-  const id = await transact(services, actor, (work) => reserveCheckout(work, input));
+  const id = await write((work) => reserveCheckout(work, input));
   try {
     await ensureLink(services, id);
   } catch (error) {
     services.log.warn({ err: error, checkoutId: id }, 'Square gave no checkout link');
     // Nobody has been given the link, so nobody can pay it and the date can go free.
     await abandonCheckout(services, id, ({ url }) => !url);
+    await forgetReply(services.db, actor.id, id);
     await services.rateLimits.giveBack('checkouts', actor.id);
     throw unavailable('Square can’t be reached, and nothing was charged. Try again, or pay another way');
   }
   const checkout = await readCheckout(services.db, id);
-  if (checkout.state !== 'open')
+  if (checkout.state !== 'open' && checkout.state !== 'paid')
     throw conflict('checkout_closed', 'The booking has just changed. Check it and try again');
   return checkout;
 }

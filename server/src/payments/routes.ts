@@ -36,12 +36,7 @@ export const paymentRoutes: Route[] = [
   ),
   route('POST /events/:id/keep', 'provider', ({ write, id }) => write((work) => keepMoney(work, id()))),
   route('GET /payments.csv', 'provider', ({ services }) => paymentsCsv(services)),
-  route(
-    'POST /payments/checkout',
-    'client',
-    ({ services, actor, body }) => startCheckout(services, actor, body(newCheckoutSchema)),
-    CREATED,
-  ),
+  route('POST /payments/checkout', 'client', (call) => startCheckout(call, call.body(newCheckoutSchema)), CREATED),
   route('DELETE /payments/checkout/:id', 'user', ({ services, actor, id }) => cancelCheckout(services, actor, id())),
   route(`GET ${RETURN_PATH}`, 'public', () => returnPage),
   route(`POST ${WEBHOOK_PATH}`, 'public', ({ services, request }) => receiveWebhook(services, request), {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Request } from 'express';
+import type { Queries } from './database';
 import { conflict, invalid } from './errors';
 import type { UserWork } from './services';
 
@@ -38,4 +39,9 @@ export async function oncePerKey<Result>(
   );
   if (first.hash !== hash) throw conflict('key_reused', 'This Idempotency-Key was already used for another request');
   return first.reply === null ? (undefined as Result) : JSON.parse(first.reply);
+}
+
+/** For a write that was undone after its commit, so that a repeat starts afresh. */
+export async function forgetReply(db: Queries, userId: string, reply: unknown): Promise<void> {
+  await db.run('delete from idempotency_keys where user_id = $1 and reply = $2', [userId, JSON.stringify(reply)]);
 }
