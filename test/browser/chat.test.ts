@@ -136,7 +136,7 @@ test('after an offline cold start the newest messages, a queued one and the draf
   expect(await storedBodies(event)).toHaveLength(4);
 });
 
-test('offline, a provider can read and answer the last message of a thread that they never opened', async () => {
+test('offline, a provider can answer a thread and use a bookings filter that they never opened', async () => {
   const { event, socket } = await newThread(server);
   await say(socket, event, 'The gate code is 4711');
   const booth = await openApp(server.dj, '/messages');
@@ -147,6 +147,9 @@ test('offline, a provider can read and answer the last message of a thread that 
   await booth.tap(/The gate code is 4711/);
   await send(booth, 'Thanks');
   await expect.poll(() => fromTheTop(booth, /^(The gate|Thanks)/)).toEqual(['The gate code is 4711', 'Thanks']);
+
+  for (const name of ['Back', /^Bookings/, /^Draft/]) await booth.tap(name);
+  await booth.see(event.name);
 });
 
 test('2,001 characters are kept but not sent, and 2,000 emoji go', async () => {

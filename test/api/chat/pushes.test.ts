@@ -2,6 +2,7 @@ import { pushTargetSchema } from '@dancecard/domain/notifications';
 import { expect, test } from 'vitest';
 import { newThread, registerPhone, say, unfinishedJobs } from '../../support/chat';
 import { fileServer } from '../../support/fileServer';
+import { deposit, payByCard } from '../../support/money';
 import { eventFields, goldenDraft } from '../../support/scenarios';
 
 const server = fileServer();
@@ -32,17 +33,38 @@ test("a message is pushed once to each of the other side's phones, and to none o
 
 test('a pending payment, its confirmation and a status change are each pushed to the other side', async () => {
   const client = await server.client();
-  const { id } = await goldenDraft(client);
+  const event = await goldenDraft(client);
   const [phone, booth] = [await registerPhone(client), await registerPhone(server.dj)];
-  const deposit = { eventId: id, method: 'zelle', kind: 'deposit', amountCents: 30000 };
-  const payment = await client.ok.post('/payments', deposit);
+  const payment = await client.ok.post('/payments', deposit(event, 'zelle'));
   await server.dj.ok.post(`/payments/${payment.id}/state`, { state: 'confirmed' });
   await pushesTo(phone);
-  await server.dj.ok.post(`/events/${id}/status`, { status: 'confirmed' });
+  await server.dj.ok.post(`/events/${event.id}/status`, { status: 'confirmed' });
 
   const aboutMoney = { text: expect.stringContaining('$300.00'), data: { screen: 'payments' } };
   expect(await pushesTo(booth)).toMatchObject([{ text: expect.stringContaining('pending') }]);
   expect(await pushesTo(phone)).toMatchObject([aboutMoney, { text: 'Booking confirmed', data: { screen: 'event' } }]);
+});
+
+test('a withdrawal, a rejection and an edit go to the other side alone, and a card payment to both', async () => {
+  const client = await server.client();
+  const event = await goldenDraft(client);
+  const phones = [await registerPhone(client), await registerPhone(server.dj)];
+  async function causedBy(action) {
+    const before = await Promise.all(phones.map(textsTo));
+    await action();
+    return (await Promise.all(phones.map(textsTo))).map((texts, side) => texts.slice(before[side].length));
+  }
+  async function rejectedBy(user) {
+    const { id } = await client.ok.post('/payments', deposit(event, 'zelle'));
+    return causedBy(() => user.ok.post(`/payments/${id}/state`, { state: 'rejected' }));
+  }
+  const one = (words) => [expect.stringContaining(words)];
+
+  expect(await rejectedBy(client)).toEqual([[], one('withdrawn')]);
+  expect(await rejectedBy(server.dj)).toEqual([one('rejected'), []]);
+  expect(await causedBy(() => client.ok.patch(`/events/${event.id}`, { guestCount: 99 }))).toEqual([[], one('99')]);
+  const pay = () => payByCard(server.square, client, deposit(event, 'card'));
+  expect(await causedBy(pay)).toEqual([one('$300.00'), one('$300.00')]);
 });
 
 test('the Profile toggle stops pushes, and leaves the badge', async () => {
