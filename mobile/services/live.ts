@@ -62,7 +62,8 @@ export function createLive(options: { apiUrl: string; token(): string; onUnauthe
   socket.io.on('reconnect_attempt', setBearerHeader);
   // Socket.IO leaves a handshake that it has given up on open, and a hanging one can hold up all later ones.
   const closeTransport = (): void => void socket.io.engine?.transport.close();
-  socket.io.on('close', closeTransport).on('error', closeTransport);
+  socket.io.on('close', closeTransport);
+  socket.io.on('error', closeTransport);
   // Socket.IO gives up once the server has cut or refused it. The next handshake tells whether the sign-in has ended.
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') retryTimer = setTimeout(reconnect);
