@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
-import { Badge, contentColumn, IconButton, Text, TextLink } from '@/components/ui';
+import { Badge, contentColumn, IconButton, LONG_LIST, Text, TextLink } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
@@ -67,10 +67,10 @@ export function MessageList({ eventId, thread, ref }: Props): ReactNode {
         aria-label="Conversation"
         data={thread.lines}
         renderItem={renderLine}
-        initialNumToRender={15}
-        windowSize={9}
         // On Android, text in clipped rows can't be selected.
         removeClippedSubviews={false}
+        {...LONG_LIST}
+        initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={holdPosition}
         contentContainerClassName={`grow justify-end px-6 py-3 ${contentColumn}`}

@@ -4,7 +4,7 @@ import type { Song } from '@dancecard/domain/music';
 import { songOf, songsOn, songUses } from '@dancecard/domain/songLists';
 import { router } from 'expo-router';
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { EmptyState, ListScreen, Segments, Text, TextLink } from '@/components/ui';
+import { EmptyState, ListScreen, LONG_LIST, Segments, Text, TextLink } from '@/components/ui';
 import { usePlanItems } from '@/hooks/usePlanItems';
 import { usePlanLock } from '@/hooks/usePlanLock';
 import { eventHref } from '@/utils/eventHref';
@@ -12,7 +12,6 @@ import { AddButton } from './AddButton';
 import { DedicationRow } from './DedicationRow';
 import { ListedSong } from './ListedSong';
 import { LockNotice } from './LockNotice';
-import { LONG_LIST } from './planRows';
 import { checkRoomIn, EMPTY_SEGMENTS, SEGMENT_OPTIONS, summarizeSegment, type Segment } from './segments';
 
 interface Props {
@@ -64,7 +63,6 @@ export const MusicLists = memo(function MusicLists(props: Props): ReactNode {
       actions={list && !lock && <TextLink label="Import" onPress={openImport} />}
       footer={<AddButton {...adding} lock={lock} full={checkRoomIn(segment, rows.length)} />}
       list={{
-        ...LONG_LIST,
         data: isFresh ? rows.slice(0, LONG_LIST.initialNumToRender) : rows,
         renderItem: renderRow,
         ListEmptyComponent: <EmptyState {...EMPTY_SEGMENTS[segment]} />,

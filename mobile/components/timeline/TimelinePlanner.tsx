@@ -6,7 +6,6 @@ import { withOverlaps } from '@dancecard/domain/timelineOverlaps';
 import { useMemo, type ReactNode } from 'react';
 import { AddButton } from '@/components/music/AddButton';
 import { LockNotice } from '@/components/music/LockNotice';
-import { LONG_LIST } from '@/components/music/planRows';
 import { EmptyState, ListScreen } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
 import { useEditor } from '@/hooks/useEditor';
@@ -50,7 +49,6 @@ export function TimelinePlanner({ event }: { event: EventDetail }): ReactNode {
           />
         }
         list={{
-          ...LONG_LIST,
           data: rows,
           keyExtractor: ({ moment }) => moment.id,
           ListHeaderComponentStyle: { marginBottom: 12 },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { colors } from '@/constants/theme';
 
-const GROOVES = [27, 33, 39, 45];
+const GROOVES = [27, 33, 39, 45].map((r) => `M${r} 0A${r} ${r} 0 0 0 -${r} 0A${r} ${r} 0 0 0 ${r} 0`).join('');
 const LEVELS = [4, 46, 13, 15, 9, 28, 35, 34, 41, 15, 12, 5, 34, 10, 50, 22, 30];
 const WAVE = LEVELS.map((level, index) => `M${2 + index * 9} ${27 - level / 2}v${level}`).join('');
 
@@ -20,16 +20,7 @@ export function RecordArt({
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
         <Circle r={50} fill={disc} />
-        {GROOVES.map((radius) => (
-          <Circle
-            key={radius}
-            r={radius}
-            fill="none"
-            stroke={colors.surface}
-            strokeOpacity={0.13}
-            strokeWidth={100 / size}
-          />
-        ))}
+        <Path d={GROOVES} fill="none" stroke={colors.surface} strokeOpacity={0.13} strokeWidth={100 / size} />
         <Circle r={17} fill={label} />
         <Circle r={2.5} fill={disc} />
       </Svg>

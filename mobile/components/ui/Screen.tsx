@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { LONG_LIST } from './longList';
 import { contentColumn, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 
@@ -38,6 +39,7 @@ export function ListScreen<Item>({ list, children, ...frame }: Props & { list: F
   return (
     <ScreenFrame {...frame}>
       <FlatList
+        {...LONG_LIST}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={body(frame)}

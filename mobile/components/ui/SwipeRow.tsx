@@ -1,13 +1,16 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { haptics } from '@/utils/haptics';
 import { Text } from './Text';
 import { SwipingContext, Touchable } from './Touchable';
 
+const ACTION_WIDTH = 88;
 const LONG_SWIPE = 140;
+const slide = { duration: 180 };
 
 interface Props {
   /** What the row is, so that its button reads "Delete At Last". */
@@ -17,68 +20,75 @@ interface Props {
   children: ReactNode;
 }
 
-interface ActionProps extends Pick<Props, 'name' | 'onDelete'> {
-  offset: SharedValue<number>;
-  onLongChange(isLong: boolean): void;
-}
-
-function DeleteAction({ name, offset, onDelete, onLongChange }: ActionProps) {
-  useAnimatedReaction(
-    () => offset.get() < -LONG_SWIPE,
-    (isLong, wasLong) => {
-      if (isLong !== wasLong) scheduleOnRN(onLongChange, isLong);
-    },
-  );
-  return (
-    <>
-      <View className="absolute inset-y-0 right-0 w-screen bg-danger-solid" />
-      <Touchable aria-label={`Delete ${name}`} onPress={onDelete} className="flex-1 items-center justify-center">
-        <Text variant="detail" weight="medium" tone="inverse" maxFontSizeMultiplier={1.5}>
-          Delete
-        </Text>
-      </Touchable>
-    </>
-  );
-}
-
-/** A long swipe to the left deletes, and a short one shows Delete. Give the row a way to delete by tapping too. */
+/**
+ * A long swipe to the left deletes, and a short one shows Delete. Give the row a way to delete by tapping too.
+ * It uses one pan gesture, because the library's Swipeable is too costly to mount while a list scrolls.
+ */
 export function SwipeRow({ name, onDelete, disabled, children }: Props): ReactNode {
-  const row = useRef<SwipeableMethods>(null);
-  const isLongSwipe = useRef(false);
+  const offset = useSharedValue(0);
   const [revealed, setRevealed] = useState(false);
 
-  function noteLength(isLong: boolean) {
-    isLongSwipe.current = isLong;
-    if (isLong) haptics.select();
-  }
+  const close = () =>
+    offset.set(
+      withTiming(0, slide, (isShut) => {
+        if (isShut) scheduleOnRN(setRevealed, false);
+      }),
+    );
 
   function remove() {
-    row.current?.close();
+    close();
     haptics.tap();
     onDelete();
   }
 
-  return (
-    <View className="-mx-6">
-      <Swipeable
-        ref={row}
-        enabled={!disabled}
+  const release = useStableCallback((distance: number) => {
+    if (distance > LONG_SWIPE) remove();
+    else if (distance > ACTION_WIDTH / 2) offset.set(withTiming(-ACTION_WIDTH, slide));
+    else close();
+  });
+
+  const pan = useMemo(() => {
+    const tick = haptics.select;
+    return (
+      Gesture.Pan()
+        .enabled(!disabled)
+        .activeOffsetX([-10, 10])
         // The screen's left edge is for swiping back.
-        hitSlop={{ left: -24 }}
-        rightThreshold={32}
-        onSwipeableOpenStartDrag={() => setRevealed(true)}
-        onSwipeableWillOpen={() => (isLongSwipe.current ? remove() : haptics.select())}
-        onSwipeableClose={() => setRevealed(false)}
-        renderRightActions={(_, offset) => (
-          <View className="w-[88px]">
-            {revealed && <DeleteAction name={name} offset={offset} onDelete={remove} onLongChange={noteLength} />}
+        .hitSlop({ left: -24 })
+        .onStart(() => scheduleOnRN(setRevealed, true))
+        .onChange(({ changeX }) => {
+          const wasLong = -offset.get() > LONG_SWIPE;
+          offset.set(Math.min(0, offset.get() + changeX));
+          if (!wasLong && -offset.get() > LONG_SWIPE) scheduleOnRN(tick);
+        })
+        // A swipe that the system interrupts deletes nothing.
+        .onEnd((_, isFinished) => scheduleOnRN(release, isFinished ? -offset.get() : 0))
+    );
+  }, [disabled, offset, release]);
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} className="-mx-6 overflow-hidden">
+        {revealed && (
+          <View className="absolute inset-0 items-end bg-danger-solid">
+            <Touchable
+              aria-label={`Delete ${name}`}
+              onPress={remove}
+              className="flex-1 items-center justify-center"
+              style={{ width: ACTION_WIDTH }}
+            >
+              <Text variant="detail" weight="medium" tone="inverse" maxFontSizeMultiplier={1.5}>
+                Delete
+              </Text>
+            </Touchable>
           </View>
         )}
-      >
-        <View className="bg-surface px-6 web:select-none">
-          <SwipingContext value={revealed}>{children}</SwipingContext>
-        </View>
-      </Swipeable>
-    </View>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          <View className="bg-surface px-6">
+            <SwipingContext value={revealed}>{children}</SwipingContext>
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

@@ -48,7 +48,6 @@ export default function BookingsScreen(): ReactNode {
         ...pull,
         data: bookings.data,
         renderItem: ({ item }) => <BookingRow event={item} today={today} onMove={move} />,
-        windowSize: 9,
         onEndReachedThreshold: 4,
         onEndReached: bookings.loadMore,
         ListEmptyComponent: bookings.data && (
