@@ -12,7 +12,7 @@ import { QueuedMark } from '@/components/offline/QueuedMark';
 import { MoneyCard } from '@/components/payments/MoneyCard';
 import { PaySheet } from '@/components/payments/PaySheet';
 import { EventTools } from '@/components/runsheet/EventTools';
-import { Screen, TextLink } from '@/components/ui';
+import { BelowTheFold, Screen, TextLink } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
 import { useMarkSeen } from '@/hooks/useMarkSeen';
 import { usePushPermission } from '@/hooks/usePushPermission';
@@ -65,14 +65,17 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
         )}
         <EventLinks event={event} />
       </View>
-      <View className="gap-6">
-        {role === 'provider' && <ClientContact event={event} />}
-        <EventFacts event={event} />
-        <PackageSection event={event} role={role} />
-        <EventTools event={event} />
-        <EventHistory history={event.history} role={role} />
-      </View>
-      <ClosingActions event={event} role={role} onMove={move} />
+      <BelowTheFold>
+        {' '}
+        <View className="gap-6">
+          {role === 'provider' && <ClientContact event={event} />}
+          <EventFacts event={event} />
+          <PackageSection event={event} role={role} />
+          <EventTools event={event} />
+          <EventHistory history={event.history} role={role} />
+        </View>
+        <ClosingActions event={event} role={role} onMove={move} />
+      </BelowTheFold>
       <PaySheet event={event} open={isPaying} onClose={() => setPaying(false)} />
       <DeclineSheet {...declining} />
     </Screen>

@@ -55,7 +55,7 @@ export function ScreenFrame({
       {dark && focused && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {Boolean(back) && (
-          <View className={`flex-row items-center gap-1 py-1 pl-3.5 pr-6 ${contentColumn}`}>
+          <View className={`min-h-14 flex-row items-center gap-1 py-1 pl-3.5 pr-6 ${contentColumn}`}>
             <IconButton
               icon={close ? 'close' : 'arrow-back'}
               label={close ? 'Close' : 'Back'}

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,7 +8,7 @@ import { haptics } from '@/utils/haptics';
 import { Text } from './Text';
 import { SwipingContext, Touchable } from './Touchable';
 
-const ACTION_WIDTH = 88;
+const ACTION_WIDTH = 78;
 const LONG_SWIPE = 140;
 const slide = { duration: 180 };
 
@@ -68,7 +68,7 @@ export function SwipeRow({ name, onDelete, disabled, children }: Props): ReactNo
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} className="-mx-6 overflow-hidden">
+      <View collapsable={false} className={`-mx-6 ${revealed ? 'overflow-hidden' : ''}`}>
         {revealed && (
           <View className="absolute inset-0 items-end bg-danger-solid">
             <Touchable
@@ -87,6 +87,9 @@ export function SwipeRow({ name, onDelete, disabled, children }: Props): ReactNo
           <View className="bg-surface px-6">
             <SwipingContext value={revealed}>{children}</SwipingContext>
           </View>
+          {revealed && (
+            <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={close} className="absolute inset-0" />
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

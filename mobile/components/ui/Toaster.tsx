@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 
 const [fontSize, lineHeight] = typeScale.detail;
 
-const TOP_BAR_HEIGHT = 54;
+const TOP_BAR_HEIGHT = 58;
 const animation = { enter: FadeIn, exit: FadeOut };
 
 const icons = {

@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
+export { BelowTheFold } from './BelowTheFold';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
