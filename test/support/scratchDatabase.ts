@@ -6,14 +6,14 @@ import {
   withDatabaseName,
 } from '../../dev/server/localDatabase';
 
-/** An empty database of the test's own. */
-export async function createScratchDatabase() {
+/** A database of the test's own: empty, or a copy of `template`. */
+export async function createScratchDatabase(template) {
   const name = `dancecard_test_${randomBytes(6).toString('hex')}`;
   const url = withDatabaseName(localDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
+  const asAdmin = (statement) => withClient(withDatabaseName(url, 'postgres'), (client) => client.query(statement));
+  await (template ? asAdmin(`create database ${name} template ${template}`) : createDatabaseIfMissing(url));
+  // Only a superuser may force out autovacuum, which a plain drop stops by itself.
   const drop = () =>
-    withClient(withDatabaseName(url, 'postgres'), (client) =>
-      client.query(`drop database if exists ${name} with (force)`),
-    );
+    asAdmin(`drop database if exists ${name} with (force)`).catch(() => asAdmin(`drop database ${name}`));
   return { name, url, drop };
 }

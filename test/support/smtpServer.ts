@@ -13,9 +13,11 @@ export async function startSmtpServer() {
     closeTimeout: 1,
     onConnect: (_session, done) => smtp.mode === 'hang' || done(smtp.mode === 'fail' ? refusal(421) : null),
     onRcptTo: ({ address }, _session, done) => done(address.startsWith('nobody@') ? refusal(550) : null),
-    async onData(stream, { envelope }, done) {
-      smtp.mails.push({ to: envelope.rcptTo.map(({ address }) => address).join(), source: await text(stream) });
-      done();
+    onData(stream, { envelope }, done) {
+      const to = envelope.rcptTo.map(({ address }) => address).join();
+      text(stream)
+        .then((source) => void smtp.mails.push({ to, source }))
+        .then(done, done);
     },
   }).on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -21,7 +21,7 @@ function movableClock() {
 
 /** The server with stand-ins, on a database of its own unless `databaseUrl` names one. Options go to `createServer`. */
 export async function startTestServer(options = {}) {
-  const database = options.databaseUrl ? null : await createScratchDatabase();
+  const database = options.databaseUrl ? null : await createScratchDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const databaseUrl = options.databaseUrl ?? database.url;
   const inbox = createInbox();
   const clock = movableClock();
