@@ -90,7 +90,7 @@ export function leadArtistKeys(artist: string): string[] {
   return leadArtistReadings(artist).map(keyOf);
 }
 
-export function sameLeadArtist(one: string, other: string): boolean {
+function sameLeadArtist(one: string, other: string): boolean {
   const readings = leadArtistKeys(one);
   return leadArtistKeys(other).some((reading) => readings.includes(reading));
 }

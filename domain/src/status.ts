@@ -35,7 +35,7 @@ interface Movable {
   bookedByProvider: boolean;
 }
 
-export function statusMoves(event: Movable, role: Role): EventStatus[] {
+function statusMoves(event: Movable, role: Role): EventStatus[] {
   // A provider may withdraw a draft that they made themselves, as a client may.
   if (event.status === 'draft' && event.bookedByProvider) return ['cancelled'];
   return MOVES[role][event.status] ?? [];

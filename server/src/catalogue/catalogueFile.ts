@@ -34,7 +34,7 @@ function parseCatalogue(bytes: Buffer): IndexedSong[] {
 }
 
 /** Does nothing when the database already holds this content. Servers that start together take turns. */
-export async function loadCatalogue(db: Database, file: string): Promise<void> {
+async function loadCatalogue(db: Database, file: string): Promise<void> {
   await db.transaction(async (tx) => {
     await takeLock(tx, 'catalogue');
     const bytes = await readFile(file);
