@@ -15,7 +15,7 @@ const server = fileServer({
 afterEach(() => void (smtp.mode = 'answer'));
 afterAll(smtp.stop);
 
-test.each(['fail', 'hang'])(
+test.each(['fail', 'hang', 'refuse to relay'])(
   'while the mail server is made to %s, sign-in says so and receipts wait for it',
   async (mode) => {
     const client = await server.client();

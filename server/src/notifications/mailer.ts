@@ -17,6 +17,18 @@ export interface Mailer {
 const TIMEOUT_MS = 10_000;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+interface SmtpFailure {
+  command?: string;
+  response?: string;
+}
+
+// Mail servers also wait for the recipient before they refuse our login, our sender or to relay for us.
+const BLAMES_US = /^530|^5\d\d[ -]5\.(7\.\d+|1\.[78]) |\s(relay(ing)?|authentication)(\s|$)/i;
+
+function blamesAddress({ command, response = '' }: SmtpFailure): boolean {
+  return command === 'RCPT TO' && response.startsWith('5') && !BLAMES_US.test(response);
+}
+
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const isLoopback = LOOPBACK.test(new URL(url).hostname);
   const transport = createTransport({
@@ -33,10 +45,7 @@ export function createSmtpMailer({ url, from }: { url: string; from: string }): 
       try {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
-        const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-        throw command === 'RCPT TO' && responseCode >= 500
-          ? new AddressRefused('The mail server refused the address')
-          : error;
+        throw blamesAddress(error as SmtpFailure) ? new AddressRefused('The mail server refused the address') : error;
       }
     },
   };
