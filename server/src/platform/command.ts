@@ -12,6 +12,8 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   }
 }
 
+const STOP_DEADLINE_MS = 45_000;
+
 export function onShutdown(stop: () => Promise<void>): void {
   let isStopping = false;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
@@ -19,6 +21,8 @@ export function onShutdown(stop: () => Promise<void>): void {
       // Under npm, one Ctrl-C arrives twice.
       if (isStopping) return;
       isStopping = true;
+      // A database that hangs would keep the process alive, and deaf to further signals.
+      setTimeout(() => process.exit(1), STOP_DEADLINE_MS);
       stop().then(
         () => process.exit(0),
         () => process.exit(1),
