@@ -7,13 +7,14 @@ async function hasRows(client: pg.Client, table: string): Promise<boolean> {
   return rows[0].found !== null && (await client.query(`select from ${table} limit 1`)).rowCount === 1;
 }
 
-/** Marks a database as dev's own, and refuses one with real users. Returns its token secret, which the marker holds. */
+/** Marks a database as dev's own, and refuses one that is in use. Returns its token secret, which the marker holds. */
 export function claimDevDatabase(url: string): Promise<string> {
   return withClient(url, async (client) => {
     if (!(await hasRows(client, 'dev_marker'))) {
-      if (await hasRows(client, 'users')) {
+      // `.env` may name a production database that nobody has signed in to yet.
+      if ((await hasRows(client, 'users')) || (await hasRows(client, 'migrations'))) {
         throw new SetupError(
-          `The database "${client.database}" has users and was not made by dev, so it is left alone.\nUnset DATABASE_URL, or point it at another database.`,
+          `The database "${client.database}" holds data and was not made by dev, so it is left alone.\nUnset DATABASE_URL, or point it at another database.`,
         );
       }
       await client.query('create table if not exists dev_marker (token_secret text not null)');

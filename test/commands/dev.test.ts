@@ -5,6 +5,7 @@ import { claimDevDatabase } from '../../dev/server/devMarker';
 import { seedIfEmpty } from '../../dev/server/seed';
 import { fileServer } from '../support/fileServer';
 import { runNpmScript } from '../support/npmProcess';
+import { createScratchDatabase } from '../support/scratchDatabase';
 import { startTestServer } from '../support/testServer';
 import { unusedPort } from '../support/unusedPort';
 
@@ -39,16 +40,24 @@ test.each(['DEV_API_PORT', 'DEV_APP_PORT'])('with %s taken, dev says what to do'
 });
 
 test("dev refuses a database that has users and lacks dev's marker", async () => {
-  expect((await complaintOf())[0]).toContain('has users and was not made by dev');
+  expect((await complaintOf())[0]).toContain('holds data and was not made by dev');
   expect(
     await server.services.db.one("select to_regclass('dev_marker') as marker, count(*) as users from users"),
   ).toEqual({ marker: null, users: 1 });
 });
 
+test('dev refuses a database that a server has set up, even before its first user', async () => {
+  const database = await createScratchDatabase(process.env.TEST_TEMPLATE_DATABASE);
+  onTestFinished(database.drop);
+  await expect(claimDevDatabase(database.url)).rejects.toThrow('was not made by dev');
+});
+
 test('dev seeds a season with every status once, and takes its own database back after a restart', async () => {
-  const own = await startTestServer();
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  const secret = await claimDevDatabase(database.url);
+  const own = await startTestServer({ databaseUrl: database.url });
   onTestFinished(own.stop);
-  const secret = await claimDevDatabase(own.databaseUrl);
   await seedIfEmpty(own.services);
   const dj = await own.client({ email: DJ.email, name: null });
   const season = await dj.ok.get('/overview');
