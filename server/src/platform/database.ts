@@ -77,6 +77,8 @@ export function openDatabase(options: {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
+    // Drops a connection that has frozen. The longest honest wait is one library import behind another.
+    query_timeout: 90_000,
   } as pg.PoolConfig);
   pool.on('error', (error) => options.log.warn({ err: error }, 'idle database connection lost'));
   // A connection lost while checked out fails its queries; without a listener it would also end the process.
