@@ -12,7 +12,7 @@ import { QueuedMark } from '@/components/offline/QueuedMark';
 import { MoneyCard } from '@/components/payments/MoneyCard';
 import { PaySheet } from '@/components/payments/PaySheet';
 import { EventTools } from '@/components/runsheet/EventTools';
-import { BelowTheFold, Screen, TextLink } from '@/components/ui';
+import { Deferred, Screen, TextLink } from '@/components/ui';
 import { useAccount } from '@/contexts/AppContext';
 import { useMarkSeen } from '@/hooks/useMarkSeen';
 import { usePushPermission } from '@/hooks/usePushPermission';
@@ -65,7 +65,7 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
         )}
         <EventLinks event={event} />
       </View>
-      <BelowTheFold>
+      <Deferred>
         {' '}
         <View className="gap-6">
           {role === 'provider' && <ClientContact event={event} />}
@@ -75,7 +75,7 @@ export function EventOverview({ event }: { event: EventDetail }): ReactNode {
           <EventHistory history={event.history} role={role} />
         </View>
         <ClosingActions event={event} role={role} onMove={move} />
-      </BelowTheFold>
+      </Deferred>
       <PaySheet event={event} open={isPaying} onClose={() => setPaying(false)} />
       <DeclineSheet {...declining} />
     </Screen>

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { songCoverColors } from '@/constants/theme';
+import { Deferred } from './Deferred';
 import { RecordArt } from './RecordArt';
 
 interface Props {
@@ -22,13 +23,15 @@ export function SongCover({ song, size = 48 }: Props): ReactNode {
       style={{ width: size, height: size, backgroundColor: ground }}
     >
       {song.artworkUrl && song.artworkUrl !== failedUrl ? (
-        <Image
-          source={song.artworkUrl}
-          recyclingKey={song.artworkUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-          onError={() => setFailedUrl(song.artworkUrl)}
-        />
+        <Deferred>
+          <Image
+            source={song.artworkUrl}
+            recyclingKey={song.artworkUrl}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+            onError={() => setFailedUrl(song.artworkUrl)}
+          />
+        </Deferred>
       ) : (
         <View className="absolute" style={{ left: shift(5), top: shift(7) }}>
           <RecordArt size={size * 0.92} disc={disc} label={ground} />

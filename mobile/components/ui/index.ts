@@ -1,11 +1,11 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
-export { BelowTheFold } from './BelowTheFold';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChoiceChips } from './ChoiceChips';
 export { DateTimeField } from './DateTimeField';
+export { Deferred } from './Deferred';
 export { DetailRow } from './DetailRow';
 export { Dialog } from './Dialog';
 export { EditorSheet } from './EditorSheet';
