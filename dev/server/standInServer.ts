@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createServer, type ServerOptions } from '@dancecard/server/createServer';
 import { createSquareGateway } from '@dancecard/server/payments/square/gateway';
+import { createHttpServer } from '@dancecard/server/platform/httpServer';
 import type { Services } from '@dancecard/server/platform/services';
 import cors from 'cors';
 import { startSquareStandIn, type SquareStandIn } from '../../test/support/square/standIn';

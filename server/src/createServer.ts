@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
 import type { RequestHandler } from 'express';
 import { createTokens } from './accounts/tokens';
 import { followCatalogue } from './catalogue/catalogueFile';
 import { reconcileSoon } from './payments/reconcile';
 import { businessDate } from './platform/businessDate';
 import { openDatabase } from './platform/database';
-import { createHttpApp } from './platform/http';
+import { mountRoutes } from './platform/http';
+import { createHttpServer, drain, type HttpServer } from './platform/httpServer';
 import { createJobs } from './platform/jobs';
 import { createLive } from './platform/live';
 import { migrate } from './platform/migrate';
@@ -35,18 +35,6 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-const GRACE_MS = 15_000;
-// Longer than the idle time-out of common proxies, which otherwise reuse a connection just as it closes.
-const KEEP_ALIVE_MS = 65_000;
-
-async function drain(http: HttpServer): Promise<void> {
-  const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
-  await new Promise((resolve) => http.close(resolve));
-  clearInterval(closeIdle);
-  clearTimeout(deadline);
-}
-
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { databaseUrl, tokenSecret, trustProxy = 0, limits, catalogueFile, middleware = [], ...outside } = options;
   const { clock, log, timeZone, publicUrl } = outside;
@@ -68,8 +56,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   let served: HttpServer | undefined;
 
   function serve(http: HttpServer): void {
-    served = http.on('request', createHttpApp(services, routes, { trustProxy, middleware }));
-    http.keepAliveTimeout = KEEP_ALIVE_MS;
+    served = http.on('request', mountRoutes(http.app, services, routes, { trustProxy, middleware }));
     services.live.io.attach(http);
   }
 

@@ -53,7 +53,8 @@ function callFor(services: Services, request: Request, actor: Actor): Call {
   };
 }
 
-export function createHttpApp(
+export function mountRoutes(
+  app: Express,
   services: Services,
   routes: Route[],
   options: { trustProxy: number; middleware: RequestHandler[] },
@@ -82,7 +83,7 @@ export function createHttpApp(
     send(request, response, status, { error: refusal });
   };
 
-  const app = express().disable('x-powered-by').set('trust proxy', options.trustProxy);
+  app.disable('x-powered-by').set('trust proxy', options.trustProxy);
   app.use(...SECURITY_HEADERS, ...options.middleware);
   for (const { signature, access, handle, status = 200, body = 'json' } of routes) {
     const [method, path] = signature.split(' ') as [string, string];
