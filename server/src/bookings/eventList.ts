@@ -57,7 +57,7 @@ export async function listEvents({ db, clock, today }: Services, actor: Actor, f
   const upcoming = isInPast ? 'false' : mark ? `${place} > ${mark}` : `e.date >= ${day}`;
   const past = isInPast ? `${place} < ${mark}` : `e.date < ${day}`;
 
-  const { items } = await db.one<{ items: string | null }>(
+  const { items } = await (filter.q ? db.unprepared : db).one<{ items: string | null }>(
     `select string_agg(row_to_json(item)::text, E'\\n') as items from (
        select ${summaryColumns(actor.role, bind(clock()))}
        from ((${matching} and ${upcoming} order by e.date, e.start_time, e.id limit ${size})

@@ -20,6 +20,8 @@ export interface Transaction extends Queries {
 
 export interface Database extends Queries {
   pool: pg.Pool;
+  /** Plans each statement afresh, for one whose best plan depends on its values. */
+  unprepared: Queries;
   /** Queries started together (Promise.all) share one round trip and still run in order. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 }
@@ -40,9 +42,11 @@ function statementName(text: string): string {
   return statementNames.get(text)!;
 }
 
-function queriesOn(connection: () => pg.Pool | pg.PoolClient): Queries {
+function queriesOn(connection: () => pg.Pool | pg.PoolClient, prepare = true): Queries {
   const query = (text: string, values?: unknown[]): Promise<pg.QueryResult> =>
-    values ? connection().query({ name: statementName(text), text, values }) : connection().query(text);
+    values
+      ? connection().query({ name: prepare ? statementName(text) : undefined, text, values })
+      : connection().query(text);
   return {
     rows: async (text, values) => (await query(text, values)).rows,
     maybeOne: async (text, values) => (await query(text, values)).rows[0],
@@ -117,5 +121,5 @@ export function openDatabase(options: {
     return result;
   }
 
-  return { ...queriesOn(() => pool), pool, transaction };
+  return { ...queriesOn(() => pool), unprepared: queriesOn(() => pool, false), pool, transaction };
 }
