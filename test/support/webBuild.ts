@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import express from 'express';
 import { spawnExpo } from '../../dev/server/expoCommand';
@@ -8,9 +8,13 @@ import { spawnExpo } from '../../dev/server/expoCommand';
 /** Runs `expo export` into a new temporary folder, and returns that folder. */
 export async function exportEntry(entry, words, env) {
   const folder = await mkdtemp(join(tmpdir(), 'dancecard-export-'));
-  const expo = spawnExpo(entry, ['export', ...words, '--output-dir', folder], {
-    env: { NODE_ENV: 'production', ...env },
-  });
+  const expo = spawnExpo(
+    entry,
+    ['export', ...words, '--output-dir', folder, '--max-workers', String(Math.min(availableParallelism(), 6))],
+    {
+      env: { NODE_ENV: 'production', ...env },
+    },
+  );
   let output = '';
   for (const stream of [expo.stdout, expo.stderr]) stream.on('data', (chunk) => (output += chunk));
   const [exitCode] = await once(expo, 'exit');

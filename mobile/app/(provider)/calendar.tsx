@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { DayAgenda } from '@/components/bookings/DayAgenda';
 import { DeclineSheet } from '@/components/bookings/DeclineSheet';
 import { MonthGrid } from '@/components/bookings/MonthGrid';
-import { Button, Screen, TextLink } from '@/components/ui';
+import { Button, Deferred, Screen, TextLink } from '@/components/ui';
 import { Unloaded } from '@/components/Unloaded';
 import { useAccount } from '@/contexts/AppContext';
 import { useBookingMonth } from '@/hooks/useBookingMonth';
@@ -33,7 +33,9 @@ export default function CalendarScreen(): ReactNode {
       }
     >
       <MonthGrid selected={date} today={today} marks={month?.marks ?? {}} onSelect={setDate} />
-      {month ? <DayAgenda date={date} today={today} month={month} onMove={move} /> : <Unloaded {...loading} />}
+      <Deferred>
+        {month ? <DayAgenda date={date} today={today} month={month} onMove={move} /> : <Unloaded {...loading} />}
+      </Deferred>
       <DeclineSheet {...declining} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
-import { Badge, contentColumn, IconButton, LONG_LIST, Text, TextLink } from '@/components/ui';
+import { Badge, contentColumn, IconButton, LONG_LIST, stackedWhenLong, Text, TextLink } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
@@ -73,7 +73,7 @@ export function MessageList({ eventId, thread, ref }: Props): ReactNode {
         initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={holdPosition}
-        contentContainerClassName={`grow justify-end px-6 py-3 ${contentColumn}`}
+        contentContainerClassName={`grow justify-end px-6 py-3 ${contentColumn} ${stackedWhenLong(thread.lines.length)}`}
         onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
         onEndReached={thread.error ? undefined : thread.loadOlder}
         onEndReachedThreshold={2}

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
-import { LONG_LIST } from './longList';
+import { LONG_LIST, stackedWhenLong } from './longList';
 import { contentColumn, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 
@@ -42,7 +42,7 @@ export function ListScreen<Item>({ list, children, ...frame }: Props & { list: F
         {...LONG_LIST}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName={body(frame)}
+        contentContainerClassName={`${body(frame)} ${stackedWhenLong(list.data?.length)}`}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
             <Title {...frame} />

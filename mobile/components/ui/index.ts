@@ -15,7 +15,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
-export { LONG_LIST } from './longList';
+export { LONG_LIST, stackedWhenLong } from './longList';
 export { Stack, Tabs } from './navigators';
 export { Overlay } from './Overlay';
 export { PickerField } from './PickerField';
