@@ -16,7 +16,8 @@ export function runNpmScript(script, { env, cwd }) {
     /** Resolves once it has printed these words, and rejects if it ends first. */
     printed: (words) =>
       new Promise((resolve, reject) => {
-        child.stdout.on('data', () => running.output.includes(words) && resolve());
+        const look = () => running.output.includes(words) && resolve(void child.stdout.off('data', look));
+        child.stdout.on('data', look);
         closed.then(() => reject(new Error(`npm run ${script} ended:\n${running.output}`)));
       }),
   };
